@@ -1,0 +1,106 @@
+import { replaceById } from '@/domain/collections';
+import type { CommandContext } from '@/domain/command';
+import { MAX_GOALS_PER_ROLE } from '@/domain/limits';
+import { findReview, getRoleWeekGoals, requireGoal, requireRole } from '@/domain/lookups';
+import { parseRecord, RuleViolation } from '@/domain/ruleViolation';
+import {
+  type AppDocument,
+  type Completion,
+  type Goal,
+  type GoalInput,
+  goalSchema,
+  type NewGoal,
+} from '@/domain/schemas';
+import { getWeekAt, getWeekIndex } from '@/domain/weeks';
+
+export function assertWeekEditable(document: AppDocument, weekIndex: number): void {
+  if (findReview(document, weekIndex)) throw new RuleViolation('weekReviewed', { weekIndex });
+}
+
+/** Tells whether `weekGoals`, the goals of one week, leave no room for `roleId`. */
+export function isRoleAtGoalLimit(weekGoals: { roleId: string }[], roleId: string): boolean {
+  return weekGoals.filter((goal) => goal.roleId === roleId).length >= MAX_GOALS_PER_ROLE;
+}
+
+function assertRoleAcceptsGoal(document: AppDocument, roleId: string, weekIndex: number): void {
+  const role = requireRole(document, roleId);
+  if (role.archived) throw new RuleViolation('roleArchived', { roleName: role.name });
+  if (isRoleAtGoalLimit(getRoleWeekGoals(document, roleId, weekIndex), roleId)) {
+    throw new RuleViolation('goalLimit', { roleName: role.name });
+  }
+}
+
+/** Validates `goal`, storing a blank note and an empty `plannedDays` as absent. */
+function parseGoal(goal: Goal): Goal {
+  return parseRecord(goalSchema, {
+    ...goal,
+    note: goal.note?.trim() || undefined,
+    plannedDays: goal.plannedDays?.length ? [...new Set(goal.plannedDays)].sort() : undefined,
+  });
+}
+
+function insertGoal(document: AppDocument, goal: Goal): AppDocument {
+  const weekIndex = getWeekIndex(goal.weekStartDate);
+  assertWeekEditable(document, weekIndex);
+  assertRoleAcceptsGoal(document, goal.roleId, weekIndex);
+  return { ...document, goals: [...document.goals, goal] };
+}
+
+export function addGoal(
+  document: AppDocument,
+  { weekIndex, ...newGoal }: NewGoal & { weekIndex: number },
+  context: CommandContext,
+): AppDocument {
+  const goal = parseGoal({
+    ...newGoal,
+    id: context.createId(),
+    weekStartDate: getWeekAt(document.profile, weekIndex).startDate,
+    outcome: 'open',
+    createdAt: context.now,
+  });
+  return insertGoal(document, goal);
+}
+
+export function updateGoal(
+  document: AppDocument,
+  { goalId, ...input }: GoalInput & { goalId: string },
+): AppDocument {
+  const goal = requireGoal(document, goalId);
+  const weekIndex = getWeekIndex(goal.weekStartDate);
+  assertWeekEditable(document, weekIndex);
+  if (input.roleId !== goal.roleId) assertRoleAcceptsGoal(document, input.roleId, weekIndex);
+  return { ...document, goals: replaceById(document.goals, parseGoal({ ...goal, ...input })) };
+}
+
+/** Removes the goal and its completions. */
+export function deleteGoal(document: AppDocument, goalId: string): AppDocument {
+  const goal = requireGoal(document, goalId);
+  assertWeekEditable(document, getWeekIndex(goal.weekStartDate));
+  return {
+    ...document,
+    goals: document.goals.filter((candidate) => candidate !== goal),
+    completions: document.completions.filter((completion) => completion.goalId !== goalId),
+  };
+}
+
+export interface GoalWithCompletions {
+  goal: Goal;
+  completions: Completion[];
+}
+
+/** Returns everything that `deleteGoal` removes, as input for `restoreGoal`. */
+export function getGoalWithCompletions(document: AppDocument, goalId: string): GoalWithCompletions {
+  return {
+    goal: requireGoal(document, goalId),
+    completions: document.completions.filter((completion) => completion.goalId === goalId),
+  };
+}
+
+/** Reverts `deleteGoal`, under the same rules as `addGoal`. */
+export function restoreGoal(
+  document: AppDocument,
+  { goal, completions }: GoalWithCompletions,
+): AppDocument {
+  if (document.goals.some((candidate) => candidate.id === goal.id)) return document;
+  return { ...insertGoal(document, goal), completions: [...document.completions, ...completions] };
+}

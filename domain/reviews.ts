@@ -1,0 +1,142 @@
+import type { CommandContext } from '@/domain/command';
+import type { LocalDate } from '@/domain/dates';
+import { countCompletions, isGoalComplete, summarizeWeek } from '@/domain/goalProgress';
+import { assertWeekEditable } from '@/domain/goals';
+import { findReview, findRole, getWeekGoals } from '@/domain/lookups';
+import { addGoals } from '@/domain/planning';
+import { getPlanningWeek } from '@/domain/reviewSchedule';
+import { parseRecord, RuleViolation } from '@/domain/ruleViolation';
+import {
+  type AppDocument,
+  type Goal,
+  type ReviewDraft,
+  reviewDraftSchema,
+  type ReviewOutcome,
+  reviewSchema,
+} from '@/domain/schemas';
+import { getWeekAt, getWeekIndex, getWeekOfDate } from '@/domain/weeks';
+
+export function findReviewDraft(document: AppDocument, weekIndex: number): ReviewDraft | undefined {
+  return document.reviewDrafts.find((draft) => getWeekIndex(draft.weekStartDate) === weekIndex);
+}
+
+/** Returns the stored draft of the week, or an empty one. */
+export function getReviewDraft(document: AppDocument, weekIndex: number): ReviewDraft {
+  return (
+    findReviewDraft(document, weekIndex) ?? {
+      weekStartDate: getWeekAt(document.profile, weekIndex).startDate,
+      stepIndex: 0,
+      outcomes: {},
+      wentWell: '',
+      toChange: '',
+      newGoals: [],
+    }
+  );
+}
+
+/** Returns the user's choice, or else the preselection for a complete or started goal. */
+export function getDraftOutcome(
+  document: AppDocument,
+  draft: ReviewDraft,
+  goal: Goal,
+): ReviewOutcome | undefined {
+  const chosenOutcome = draft.outcomes[goal.id];
+  if (chosenOutcome) return chosenOutcome;
+  if (isGoalComplete(document, goal)) return 'done';
+  return countCompletions(document, goal) > 0 ? 'partial' : undefined;
+}
+
+function assertWeekReviewable(document: AppDocument, weekIndex: number, today: LocalDate): void {
+  if (weekIndex > getWeekOfDate(document.profile, today).index) {
+    throw new RuleViolation('futureReview', { weekIndex });
+  }
+  assertWeekEditable(document, weekIndex);
+}
+
+function getOtherDrafts(document: AppDocument, weekIndex: number): ReviewDraft[] {
+  const ownDraft = findReviewDraft(document, weekIndex);
+  return document.reviewDrafts.filter((draft) => draft !== ownDraft);
+}
+
+/** Merges `changes` into the week's draft, creating it when absent. */
+export function updateReviewDraft(
+  document: AppDocument,
+  { weekIndex, ...changes }: Partial<Omit<ReviewDraft, 'weekStartDate'>> & { weekIndex: number },
+  context: CommandContext,
+): AppDocument {
+  assertWeekReviewable(document, weekIndex, context.today);
+  const current = getReviewDraft(document, weekIndex);
+  const outcomes = { ...current.outcomes, ...changes.outcomes };
+  const draft = parseRecord(reviewDraftSchema, { ...current, ...changes, outcomes });
+  return { ...document, reviewDrafts: [...getOtherDrafts(document, weekIndex), draft] };
+}
+
+function setOutcomes(
+  document: AppDocument,
+  weekIndex: number,
+  getOutcome: (goal: Goal) => Goal['outcome'],
+): Goal[] {
+  const weekGoals = new Set(getWeekGoals(document, weekIndex));
+  return document.goals.map((goal) =>
+    weekGoals.has(goal) ? { ...goal, outcome: getOutcome(goal) } : goal,
+  );
+}
+
+/** Turns the week's draft into goal outcomes, a review and the planning week's new goals. */
+export function saveReview(
+  document: AppDocument,
+  weekIndex: number,
+  context: CommandContext,
+): AppDocument {
+  assertWeekReviewable(document, weekIndex, context.today);
+  const draft = getReviewDraft(document, weekIndex);
+  const goals = setOutcomes(document, weekIndex, (goal) => {
+    const outcome = getDraftOutcome(document, draft, goal);
+    if (!outcome) throw new RuleViolation('outcomeMissing', { goalTitle: goal.title });
+    return outcome;
+  });
+  const review = parseRecord(reviewSchema, {
+    id: context.createId(),
+    weekStartDate: getWeekAt(document.profile, weekIndex).startDate,
+    wentWell: draft.wentWell,
+    toChange: draft.toChange,
+    completionPct: summarizeWeek(document, weekIndex).percentage ?? 0,
+    completedAt: context.now,
+  });
+  const reviewedDocument: AppDocument = {
+    ...document,
+    goals,
+    reviews: [...document.reviews, review],
+    reviewDrafts: getOtherDrafts(document, weekIndex),
+  };
+  const planningWeek = getPlanningWeek(document, weekIndex, context.today);
+  // A role that was archived after its goal was drafted is no longer part of the plan.
+  const newGoals = draft.newGoals.filter(
+    (goal) => findRole(document, goal.roleId)?.archived === false,
+  );
+  return addGoals(reviewedDocument, { weekIndex: planningWeek.index, newGoals }, context);
+}
+
+/** Turns the review of a week that has not ended back into a draft. Later goals are kept. */
+export function reopenReview(
+  document: AppDocument,
+  weekIndex: number,
+  context: CommandContext,
+): AppDocument {
+  const review = findReview(document, weekIndex);
+  if (!review || getWeekAt(document.profile, weekIndex).endDate < context.today) {
+    throw new RuleViolation('reviewNotReopenable', { weekIndex });
+  }
+  const outcomes: ReviewDraft['outcomes'] = {};
+  for (const goal of getWeekGoals(document, weekIndex)) {
+    if (goal.outcome !== 'open') outcomes[goal.id] = goal.outcome;
+  }
+  const { wentWell, toChange } = review;
+  const draft = { ...getReviewDraft(document, weekIndex), outcomes, wentWell, toChange };
+  return {
+    ...document,
+    goals: setOutcomes(document, weekIndex, () => 'open'),
+    reviews: document.reviews.filter((candidate) => candidate !== review),
+    reviewDrafts: [...getOtherDrafts(document, weekIndex), draft],
+  };
+}

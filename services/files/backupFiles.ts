@@ -1,0 +1,15 @@
+export interface ReadableFile {
+  /** Size in bytes, known before reading. */
+  size: number;
+  /** Decodes the file as UTF-8 without a byte order mark. Rejects when it is unreadable. */
+  readText(): Promise<string>;
+}
+
+export interface BackupFiles {
+  /** Opens the share sheet. Resolves the same way whether the user saves or cancels. */
+  shareFile(fileName: string, text: string): Promise<void>;
+  /** Opens the document picker. Resolves null when the user cancels. */
+  pickFile(): Promise<ReadableFile | null>;
+  /** Deletes the copies that sharing and picking leave in the cache directory. */
+  deleteTemporaryFiles(): Promise<void>;
+}

@@ -1,0 +1,86 @@
+import { createEmptyDocument } from '@/domain/document';
+import { getWeekIndex } from '@/domain/weeks';
+
+// Defaults: Monday week start, today is Wednesday 2027-01-13, goals are in the week of 01-11.
+export const TODAY = '2027-01-13';
+export const WEEK_START_DATE = '2027-01-11';
+export const WEEK_INDEX = getWeekIndex(WEEK_START_DATE);
+const CREATED_AT = '2026-09-01T12:00:00.000Z';
+
+let idCount = 0;
+
+export function createId() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+}
+
+export function buildContext(today = TODAY) {
+  return { today, now: `${today}T12:00:00.000Z`, createId };
+}
+
+export function buildRole(overrides = {}) {
+  return {
+    id: createId(),
+    name: 'Self',
+    color: '#059669',
+    order: 0,
+    archived: false,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildGoal(role, overrides = {}) {
+  return {
+    id: createId(),
+    roleId: role.id,
+    weekStartDate: WEEK_START_DATE,
+    title: 'Walk',
+    targetCount: 3,
+    outcome: 'open',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildCompletions(goal, dates) {
+  return dates.map((date) => ({
+    id: createId(),
+    goalId: goal.id,
+    date,
+    createdAt: `${date}T12:00:00.000Z`,
+  }));
+}
+
+export function buildReview(overrides = {}) {
+  return {
+    id: createId(),
+    weekStartDate: WEEK_START_DATE,
+    wentWell: '',
+    toChange: '',
+    completionPct: 50,
+    completedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildStatement(overrides = {}) {
+  return { id: createId(), text: 'Be present.', createdAt: CREATED_AT, isCurrent: true, ...overrides };
+}
+
+/** Builds milestones that are earned and already shown, so that no overlay covers the screen. */
+export function buildShownMilestones(keys) {
+  return keys.map((key) => ({ key, earnedAt: CREATED_AT, shown: true }));
+}
+
+/** Builds an onboarded document. `profile` and `reminders` are merged into the defaults. */
+export function buildDocument({ profile = {}, reminders = {}, ...overrides } = {}) {
+  const document = createEmptyDocument('mon', CREATED_AT);
+  return {
+    ...document,
+    profile: { ...document.profile, onboardingStep: 5, onboardingDone: true, ...profile },
+    reminders: { ...document.reminders, ...reminders },
+    roles: [buildRole()],
+    ...overrides,
+  };
+}
