@@ -4,7 +4,7 @@ import { findReview, getActiveDates } from '@/domain/lookups';
 import type { AppDocument, Review } from '@/domain/schemas';
 import { getWeekIndex, getWeekOfDate } from '@/domain/weeks';
 
-const MIN_STREAK_PERCENTAGE = 50;
+export const MIN_STREAK_PERCENTAGE = 50;
 
 export interface Streak {
   current: number;
