@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { noop } from 'es-toolkit/function';
+import { TextInput } from 'react-native';
+
+import { browserBackupFiles } from '@/dev/standIns/browserBackupFiles';
+import { browserClock, browserSystem } from '@/dev/standIns/browserSystem';
+import { BrowserTimePicker } from '@/dev/standIns/BrowserTimePicker';
+import { createIndexedDbKeyValueStore } from '@/dev/standIns/indexedDbKeyValueStore';
+import { createInMemoryBackupDirectoryAccess } from '@/dev/standIns/inMemoryBackupDirectoryAccess';
+import {
+  createInMemoryReminderScheduler,
+  type InMemoryReminderScheduler,
+} from '@/dev/standIns/inMemoryReminderScheduler';
+import { createKeyValueSnapshotFiles } from '@/dev/standIns/keyValueSnapshotFiles';
+import type { Services } from '@/services/services';
+import { createDocumentStorage } from '@/services/storage/chunkedDocumentStorage';
+import type { KeyValueStore } from '@/services/storage/keyValueStore';
+
+interface BrowserServices extends Services {
+  reminderScheduler: InMemoryReminderScheduler;
+}
+
+/** BottomSheetTextInput calls `currentlyFocusedInput`; react-native-web has only its old name. */
+function installFocusedInputShim(): void {
+  const { State } = TextInput;
+  Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() });
+}
+
+/** The document and the snapshots both live in `store`, so wrapping it isolates them together. */
+export function createBrowserServices(
+  store: KeyValueStore = createIndexedDbKeyValueStore(),
+): BrowserServices {
+  installFocusedInputShim();
+  return {
+    storage: createDocumentStorage(store),
+    reminderScheduler: createInMemoryReminderScheduler(),
+    backupFiles: browserBackupFiles,
+    snapshotFiles: createKeyValueSnapshotFiles(store),
+    backupDirectoryAccess: createInMemoryBackupDirectoryAccess(),
+    clock: browserClock,
+    haptics: { playImpact: noop, playSuccess: noop, playSelection: noop },
+    system: browserSystem,
+    TimePicker: BrowserTimePicker,
+    createId: randomUUID,
+  };
+}
