@@ -1,4 +1,4 @@
-import { createDocumentStorage, DOCUMENT_KEY } from '@/services/storage/chunkedDocumentStorage';
+import { DOCUMENT_KEY } from '@/services/storage/chunkedDocumentStorage';
 import {
   buildHistory,
   listChunkKeys,

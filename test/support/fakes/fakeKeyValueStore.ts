@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { delay } from 'es-toolkit/promise';
 
 /** The read limit of the most restrictive Android devices, and AsyncStorage's default size cap. */
-export const ANDROID_READ_LIMIT_BYTES = 1024 * 1024;
+const ANDROID_READ_LIMIT_BYTES = 1024 * 1024;
 export const ANDROID_DEFAULT_SIZE_CAP_BYTES = 6 * 1024 * 1024;
 
 /** An in-memory AsyncStorage with Android's limits. The default cap is the app's configured one. */
