@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCompletionDates, getWeekGoals } from '@/domain/lookups';
 import { documentSchema } from '@/domain/schemas';

@@ -1,5 +1,8 @@
+import { groupBy } from 'es-toolkit/array';
+
+import { addCalendarDays } from '@/domain/dates';
 import { createEmptyDocument } from '@/domain/document';
-import { getWeekIndex } from '@/domain/weeks';
+import { getWeekIndex, getWeekOfDate } from '@/domain/weeks';
 
 // Defaults: Monday week start, today is Wednesday 2027-01-13, goals are in the week of 01-11.
 export const TODAY = '2027-01-13';
@@ -65,7 +68,13 @@ export function buildReview(overrides = {}) {
 }
 
 export function buildStatement(overrides = {}) {
-  return { id: createId(), text: 'Be present.', createdAt: CREATED_AT, isCurrent: true, ...overrides };
+  return {
+    id: createId(),
+    text: 'Be present.',
+    createdAt: CREATED_AT,
+    isCurrent: true,
+    ...overrides,
+  };
 }
 
 /** Builds milestones that are earned and already shown, so that no overlay covers the screen. */
@@ -83,4 +92,35 @@ export function buildDocument({ profile = {}, reminders = {}, ...overrides } = {
     roles: [buildRole()],
     ...overrides,
   };
+}
+
+/** Returns `dayCount` consecutive dates from `startDate`. */
+export function buildDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, offset) => addCalendarDays(startDate, offset));
+}
+
+/**
+ * Builds a document with one goal for each entry of `goalOverrides`. An entry's `role` defaults
+ * to the first role, and its `dates` become completions.
+ */
+export function buildDocumentWithGoals(goalOverrides, documentOverrides = {}) {
+  const document = buildDocument(documentOverrides);
+  const entries = goalOverrides.map(({ role = document.roles[0], dates = [], ...overrides }) => {
+    const goal = buildGoal(role, overrides);
+    return { goal, completions: buildCompletions(goal, dates) };
+  });
+  return {
+    ...document,
+    goals: entries.map(({ goal }) => goal),
+    completions: entries.flatMap(({ completions }) => completions),
+  };
+}
+
+/** Builds a document with one completion on each of `dates`, and a goal for each of their weeks. */
+export function buildDocumentWithActivity(dates, documentOverrides = {}) {
+  const datesByWeek = groupBy(dates, (date) => getWeekOfDate({ weekStart: 'mon' }, date).startDate);
+  return buildDocumentWithGoals(
+    Object.entries(datesByWeek).map(([weekStartDate, dates]) => ({ weekStartDate, dates })),
+    documentOverrides,
+  );
 }
