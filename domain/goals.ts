@@ -1,7 +1,7 @@
 import { replaceById } from '@/domain/collections';
 import type { CommandContext } from '@/domain/command';
 import { MAX_GOALS_PER_ROLE } from '@/domain/limits';
-import { findReview, getRoleWeekGoals, requireGoal, requireRole } from '@/domain/lookups';
+import { findReview, getWeekGoals, requireGoal, requireRole } from '@/domain/lookups';
 import { parseRecord, RuleViolation } from '@/domain/ruleViolation';
 import {
   type AppDocument,
@@ -10,6 +10,7 @@ import {
   type GoalInput,
   goalSchema,
   type NewGoal,
+  type Role,
 } from '@/domain/schemas';
 import { getWeekAt, getWeekIndex } from '@/domain/weeks';
 
@@ -22,12 +23,16 @@ export function isRoleAtGoalLimit(weekGoals: { roleId: string }[], roleId: strin
   return weekGoals.filter((goal) => goal.roleId === roleId).length >= MAX_GOALS_PER_ROLE;
 }
 
+function assertBelowGoalLimit(document: AppDocument, role: Role, weekIndex: number): void {
+  if (isRoleAtGoalLimit(getWeekGoals(document, weekIndex), role.id)) {
+    throw new RuleViolation('goalLimit', { roleName: role.name });
+  }
+}
+
 function assertRoleAcceptsGoal(document: AppDocument, roleId: string, weekIndex: number): void {
   const role = requireRole(document, roleId);
   if (role.archived) throw new RuleViolation('roleArchived', { roleName: role.name });
-  if (isRoleAtGoalLimit(getRoleWeekGoals(document, roleId, weekIndex), roleId)) {
-    throw new RuleViolation('goalLimit', { roleName: role.name });
-  }
+  assertBelowGoalLimit(document, role, weekIndex);
 }
 
 /** Validates `goal`, storing a blank note and an empty `plannedDays` as absent. */
@@ -37,13 +42,6 @@ function parseGoal(goal: Goal): Goal {
     note: goal.note?.trim() || undefined,
     plannedDays: goal.plannedDays?.length ? [...new Set(goal.plannedDays)].sort() : undefined,
   });
-}
-
-function insertGoal(document: AppDocument, goal: Goal): AppDocument {
-  const weekIndex = getWeekIndex(goal.weekStartDate);
-  assertWeekEditable(document, weekIndex);
-  assertRoleAcceptsGoal(document, goal.roleId, weekIndex);
-  return { ...document, goals: [...document.goals, goal] };
 }
 
 export function addGoal(
@@ -58,7 +56,9 @@ export function addGoal(
     outcome: 'open',
     createdAt: context.now,
   });
-  return insertGoal(document, goal);
+  assertWeekEditable(document, weekIndex);
+  assertRoleAcceptsGoal(document, goal.roleId, weekIndex);
+  return { ...document, goals: [...document.goals, goal] };
 }
 
 export function updateGoal(
@@ -85,22 +85,32 @@ export function deleteGoal(document: AppDocument, goalId: string): AppDocument {
 
 export interface GoalWithCompletions {
   goal: Goal;
+  /** Index in `goals`, which orders goals that have the same `createdAt`. */
+  goalIndex: number;
   completions: Completion[];
 }
 
 /** Returns everything that `deleteGoal` removes, as input for `restoreGoal`. */
 export function getGoalWithCompletions(document: AppDocument, goalId: string): GoalWithCompletions {
+  const goal = requireGoal(document, goalId);
   return {
-    goal: requireGoal(document, goalId),
+    goal,
+    goalIndex: document.goals.lastIndexOf(goal),
     completions: document.completions.filter((completion) => completion.goalId === goalId),
   };
 }
 
-/** Reverts `deleteGoal`, under the same rules as `addGoal`. */
+/** Reverts `deleteGoal`, within the goal limit. An archived role also gets its goal back. */
 export function restoreGoal(
   document: AppDocument,
-  { goal, completions }: GoalWithCompletions,
+  { goal, goalIndex, completions }: GoalWithCompletions,
 ): AppDocument {
   if (document.goals.some((candidate) => candidate.id === goal.id)) return document;
-  return { ...insertGoal(document, goal), completions: [...document.completions, ...completions] };
+  const weekIndex = getWeekIndex(goal.weekStartDate);
+  assertWeekEditable(document, weekIndex);
+  assertBelowGoalLimit(document, requireRole(document, goal.roleId), weekIndex);
+
+  const goals = document.goals.slice();
+  goals.splice(goalIndex, 0, goal);
+  return { ...document, goals, completions: document.completions.concat(completions) };
 }
