@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 /** Caches `compute` by the identity of its argument, which is safe for immutable collections. */
 export function memoizeByReference<Key extends object, Value>(
   compute: (key: Key) => Value,
@@ -19,7 +21,6 @@ export function replaceById<Item extends { id: string }>(
 
 /** Returns a sorted copy, ascending by `createdAt`. Equal timestamps keep their order. */
 export function sortByCreation<Item extends { createdAt: string }>(records: Item[]): Item[] {
-  return [...records].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  // Stored timestamps share one UTC format, so string order is chronological order.
+  return sortBy(records, ['createdAt']);
 }

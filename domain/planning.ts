@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { sortByCreation } from '@/domain/collections';
 import type { CommandContext } from '@/domain/command';
 import type { LocalDate } from '@/domain/dates';
 import { countCompletions } from '@/domain/goalProgress';
@@ -7,6 +8,7 @@ import { addGoal, deleteGoal } from '@/domain/goals';
 import { findReview, getActiveRoles, getActiveWeekGoals } from '@/domain/lookups';
 import { RuleViolation } from '@/domain/ruleViolation';
 import type { AppDocument, Goal, NewGoal } from '@/domain/schemas';
+import { foldCase } from '@/domain/text';
 import { getStartDate, getWeekIndex, getWeekOfDate } from '@/domain/weeks';
 
 const RECENT_GOAL_COUNT = 4;
@@ -78,9 +80,11 @@ export function getRecentGoals(
   roleId: string,
   excludedTitles: string[],
 ): Goal[] {
-  const excluded = excludedTitles.map((title) => title.toLowerCase());
-  const roleGoals = document.goals.filter((goal) => goal.roleId === roleId).reverse();
-  return uniqBy(roleGoals, (goal) => goal.title.toLowerCase())
-    .filter((goal) => !excluded.includes(goal.title.toLowerCase()))
+  const excluded = excludedTitles.map(foldCase);
+  const roleGoals = sortByCreation(
+    document.goals.filter((goal) => goal.roleId === roleId),
+  ).reverse();
+  return uniqBy(roleGoals, (goal) => foldCase(goal.title))
+    .filter((goal) => !excluded.includes(foldCase(goal.title)))
     .slice(0, RECENT_GOAL_COUNT);
 }

@@ -13,9 +13,10 @@ export function findCurrentStatement(document: AppDocument): Statement | undefin
   return document.statements.find((statement) => statement.isCurrent && statement.text !== '');
 }
 
-/** Returns the versions that are not current, newest first. */
+/** Returns the versions that are neither current nor empty, newest first. */
 export function getEarlierStatements(document: AppDocument): Statement[] {
-  return sortByCreation(document.statements.filter((statement) => !statement.isCurrent)).reverse();
+  const statements = document.statements.filter(({ isCurrent, text }) => !isCurrent && text !== '');
+  return sortByCreation(statements).reverse();
 }
 
 /** Saves `input` as a new version, unless it equals the current one. Also restores a version. */

@@ -17,9 +17,15 @@ export function getFirstCharacter(text: string): string {
 
 /** Returns `text` up to its first line break or the end of its first sentence. */
 export function getFirstSentence(text: string): string {
-  return /^.*?(?:[.!?](?=\s)|[。！？]|$)/m.exec(text)?.[0] ?? text;
+  // A leading list number such as "1." does not end a sentence.
+  return /^(?:\d+\.)?.*?(?:[.!?](?=\s)|[。！？]|$)/m.exec(text)?.[0] ?? text;
+}
+
+/** Returns a key that is equal for texts that differ only in case or Unicode normalization. */
+export function foldCase(text: string): string {
+  return text.normalize().toLowerCase();
 }
 
 export function isEqualIgnoringCase(first: string, second: string): boolean {
-  return first.normalize().toLowerCase() === second.normalize().toLowerCase();
+  return foldCase(first) === foldCase(second);
 }
