@@ -43,7 +43,10 @@ export interface DayFocus {
 /** Summarizes what is left today across the goals of active roles. The first match wins. */
 export function getDayFocus(document: AppDocument, today: LocalDate): DayFocus {
   const week = getWeekOfDate(document.profile, today);
-  const incompleteGoals = getActiveWeekGoals(document, week.index)
+  const goals = getActiveWeekGoals(document, week.index);
+  if (goals.length === 0) return { kind: 'restDay', goalCount: 0 };
+
+  const incompleteGoals = goals
     .map((goal) => ({ goal, ...getGoalDayStatus(document, goal, week, today) }))
     .filter((status) => !status.isComplete);
   if (incompleteGoals.length === 0) return { kind: 'weekComplete', goalCount: 0 };
