@@ -40,7 +40,9 @@ export const colorSchema = z.string().regex(/^#(?:[0-9a-f]{3}){1,2}$/i);
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  // An offset can move the UTC year outside 0000-9999, which the next import would reject.
+  .pipe(z.iso.datetime());
 
 export const weekStartDateSchema = localDateSchema.refine(
   (date) => [SUNDAY, MONDAY].includes(getWeekday(date)),
