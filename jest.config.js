@@ -11,15 +11,33 @@ const TRANSFORMED_PACKAGES = [
 ];
 const PATH_ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
 
-function createPlatformProject(platform) {
-  return {
+const FAIL_ON_CONSOLE = '<rootDir>/test/support/failOnConsole.ts';
+
+function createPlatformProjects(platform) {
+  const project = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{screens,components,services}/**/*.test.{ts,tsx}'],
     moduleNameMapper: PATH_ALIAS,
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
-    setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
   };
+  // Screens are compiled as Metro compiles them, React Compiler included.
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return [
+    {
+      ...project,
+      displayName: `${platform}-services`,
+      testMatch: ['<rootDir>/test/services/**/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: [FAIL_ON_CONSOLE],
+    },
+    {
+      ...project,
+      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      // The package's own mock is always open, and its CommonJS build breaks Reanimated's mappers.
+      moduleNameMapper: { ...PATH_ALIAS, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+      setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/support/setUpScreens.ts'],
+    },
+  ];
 }
 
 // Workers inherit the zone. test/domain/timeZones.test.ts overrides it for its child processes.
@@ -33,10 +51,12 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{domain,store,storage,i18n,plugins,dev}/**/*.test.ts'],
       moduleNameMapper: PATH_ALIAS,
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
+      transform: {
+        '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      setupFilesAfterEnv: [FAIL_ON_CONSOLE],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    ...createPlatformProjects('ios'),
+    ...createPlatformProjects('android'),
   ],
 };

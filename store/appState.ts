@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type LocalDate, toLocalDate } from '@/domain/dates';
+import { createEmptyDocument } from '@/domain/document';
+import type { AppDocument } from '@/domain/schemas';
+import type { Services } from '@/services/services';
+import type { RegionalSettings } from '@/services/system/system';
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface AppState {
+  /** Commands run only while 'ready'. In the other states `document` is an empty placeholder. */
+  status: 'loading' | 'ready' | 'recovery';
+  document: AppDocument;
+  /** The only source of the current date for screens. */
+  today: LocalDate;
+  regionalSettings: RegionalSettings;
+  toast: Toast | null;
+}
+
+export type AppStateStore = StoreApi<AppState>;
+
+export function createNewUserDocument({ clock, system }: Services): AppDocument {
+  return createEmptyDocument(system.getRegionalSettings().weekStart, clock.getNow().toISOString());
+}
+
+export function createAppState(services: Services): AppStateStore {
+  return createStore<AppState>(() => ({
+    status: 'loading',
+    document: createNewUserDocument(services),
+    today: toLocalDate(services.clock.getNow()),
+    regionalSettings: services.system.getRegionalSettings(),
+    toast: null,
+  }));
+}
