@@ -100,3 +100,14 @@ export function requireGoal(document: AppDocument, goalId: string): Goal {
   if (!goal) throw new RuleViolation('goalNotFound', { goalId });
   return goal;
 }
+
+/** Pairs each of `roles`, in order, with its share of `goals`. */
+export function groupGoalsByRole<Item extends { roleId: string }>(
+  roles: Role[],
+  goals: Item[],
+): { role: Role; roleGoals: Item[] }[] {
+  return roles.map((role) => ({
+    role,
+    roleGoals: goals.filter((goal) => goal.roleId === role.id),
+  }));
+}

@@ -166,6 +166,7 @@ export type Role = z.output<typeof roleSchema>;
 export type RoleInput = z.output<typeof roleInputSchema>;
 export type Goal = z.output<typeof goalSchema>;
 export type GoalInput = z.output<typeof goalInputSchema>;
+export type GoalFormValues = z.input<typeof goalInputSchema>;
 export type NewGoal = z.output<typeof newGoalSchema>;
 export type Completion = z.output<typeof completionSchema>;
 export type Review = z.output<typeof reviewSchema>;

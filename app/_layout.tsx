@@ -1,0 +1,27 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { RootNavigator } from '@/components/layout/RootNavigator';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppState } from '@/hooks/useAppState';
+import { useServices } from '@/providers/ServicesProvider';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
+
+export default function RootLayout(): ReactElement | null {
+  const { system } = useServices();
+  const areFontsReady = useAppFonts();
+  const status = useAppState((state) => state.status);
+  const isReady = areFontsReady && status !== 'loading';
+
+  useEffect(() => {
+    if (isReady) system.hideSplashScreen();
+  }, [isReady, system]);
+
+  if (!isReady) return null;
+  return (
+    <OverlayHost>
+      <RootNavigator />
+    </OverlayHost>
+  );
+}
