@@ -62,7 +62,9 @@ export const getFormatters = memoizeByReference(
         return `${formatDate(startDate, 'dayMonthShort')} – ${formatDate(endDate, shortStyle)}`;
       }
       const style = isCurrentYear && length === 'long' ? 'dayMonth' : shortStyle;
-      const startDay = formatDate(startDate, 'day');
+      const startDay = getDateFormat(style)
+        .formatToParts(toInstant(startDate))
+        .find(({ type }) => type === 'day')?.value;
       return getDateFormat(style)
         .formatToParts(toInstant(endDate))
         .map(({ type, value }) => (type === 'day' ? `${startDay} – ${value}` : value))

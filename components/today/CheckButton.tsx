@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,7 +11,9 @@ import { useExclusivePress } from '@/hooks/useExclusivePress';
 import { translate } from '@/i18n/translate';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 
-const LONG_PRESS_DURATION_MS = 450;
+const LONG_PRESS_DURATION_MS = 500;
+/** A longer press is not a tap, so releasing the long press does not check the goal again. */
+const MAX_TAP_DURATION_MS = 430;
 
 interface CheckButtonProps {
   goal: Goal;
@@ -30,17 +33,12 @@ export function CheckButton({
   const handleTap = useExclusivePress(checkToday);
   const isMotionReduced = useIsMotionReduced();
   const [isPressed, setIsPressed] = useState(false);
-  const [isLongPress, setIsLongPress] = useState(false);
 
   const longPress = Gesture.LongPress()
     .withTestId(`goal-undo-${goal.id}`)
-    .enabled(isChecked)
     .minDuration(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .onStart(() => {
-      setIsLongPress(true);
-      void undoToday();
-    });
+    .onStart(() => void undoToday());
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'undo') void undoToday();
@@ -67,13 +65,11 @@ export function CheckButton({
             ...(isChecked ? [{ name: 'undo', label: translate('today.undoAction') }] : []),
           ]}
           onAccessibilityAction={handleAccessibilityAction}
-          onPressIn={() => {
-            setIsLongPress(false);
-            setIsPressed(true);
-          }}
+          onPressIn={() => setIsPressed(true)}
           onPressOut={() => setIsPressed(false)}
-          // Releasing the long press must not check the goal again.
-          onPress={isLongPress ? undefined : handleTap}
+          onPress={handleTap}
+          delayLongPress={MAX_TAP_DURATION_MS}
+          onLongPress={noop}
         >
           <CheckCircle color={color} isChecked={isChecked} isPressed={isPressed} />
         </Pressable>

@@ -20,8 +20,14 @@ interface BrowserServices extends Services {
   reminderScheduler: InMemoryReminderScheduler;
 }
 
-/** BottomSheetTextInput calls `currentlyFocusedInput`; react-native-web has only its old name. */
-function installFocusedInputShim(): void {
+/** Supplies two methods that BottomSheetTextInput calls and react-native-web lacks. */
+function installSheetInputShims(): void {
+  function getScrollableNode(this: HTMLElement): HTMLElement {
+    return this;
+  }
+  Object.assign(HTMLInputElement.prototype, { getScrollableNode });
+  Object.assign(HTMLTextAreaElement.prototype, { getScrollableNode });
+
   const { State } = TextInput;
   Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() });
 }
@@ -30,7 +36,7 @@ function installFocusedInputShim(): void {
 export function createBrowserServices(
   store: KeyValueStore = createIndexedDbKeyValueStore(),
 ): BrowserServices {
-  installFocusedInputShim();
+  installSheetInputShims();
   return {
     storage: createDocumentStorage(store),
     reminderScheduler: createInMemoryReminderScheduler(),
