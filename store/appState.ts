@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type LocalDate, toLocalDate } from '@/domain/dates';
 import { createEmptyDocument } from '@/domain/document';
 import type { AppDocument } from '@/domain/schemas';
+import type { PermissionStatus } from '@/services/reminders/reminderScheduler';
 import type { Services } from '@/services/services';
 import type { RegionalSettings } from '@/services/system/system';
 
@@ -18,7 +19,11 @@ export interface AppState {
   document: AppDocument;
   /** The only source of the current date for screens. */
   today: LocalDate;
+  /** The zone that `Date` follows. */
+  timeZone: string | null;
   regionalSettings: RegionalSettings;
+  /** Null until the first read. */
+  notificationPermission: PermissionStatus | null;
   toast: Toast | null;
 }
 
@@ -33,7 +38,9 @@ export function createAppState(services: Services): AppStateStore {
     status: 'loading',
     document: createNewUserDocument(services),
     today: toLocalDate(services.clock.getNow()),
+    timeZone: services.clock.getTimeZone(),
     regionalSettings: services.system.getRegionalSettings(),
+    notificationPermission: null,
     toast: null,
   }));
 }

@@ -3,9 +3,11 @@ import { type AppStateStore, createAppState, type Toast } from '@/store/appState
 import { startDayTracker } from '@/store/dayTracker';
 import { createDocumentActions, type DocumentActions } from '@/store/documentActions';
 import { loadDocument } from '@/store/launch';
+import { createReminderActions, type ReminderActions } from '@/store/reminders/reminderActions';
+import { startReminderSync } from '@/store/reminders/reminderSync';
 import { createWriter } from '@/store/writer';
 
-export interface AppActions extends DocumentActions {
+export interface AppActions extends DocumentActions, ReminderActions {
   loadDocument: () => Promise<void>;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
@@ -22,10 +24,11 @@ export function createAppStore(services: Services): AppStore {
   const state = createAppState(services);
   const writer = createWriter(state, services);
   // Every action awards milestones, so one that changes nothing only evaluates them.
-  const evaluateMilestones = writer.createAction((document) => document);
+  const evaluateMilestones = writer.createBackgroundAction((document) => document);
 
   const actions: AppActions = {
     ...createDocumentActions(writer),
+    ...createReminderActions(state, writer, services),
     loadDocument: () => loadDocument(state, writer, services),
     showToast: (toast) => state.setState({ toast }),
     hideToast: () => state.setState({ toast: null }),
@@ -34,6 +37,7 @@ export function createAppStore(services: Services): AppStore {
   function start(): () => void {
     const stopFunctions = [
       startDayTracker(state, writer, services),
+      startReminderSync(state, writer, services),
       state.subscribe(({ status, today }, previous) => {
         if (status !== previous.status || today !== previous.today) void evaluateMilestones();
       }),

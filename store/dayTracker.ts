@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { addCalendarDays, toInstant, toLocalDate } from '@/domain/dates';
@@ -6,15 +7,14 @@ import type { AppStateStore } from '@/store/appState';
 import type { Writer } from '@/store/writer';
 
 /**
- * Keeps `today` and `regionalSettings` current, at midnight and on every return to the
- * foreground. Returns a function that stops tracking.
+ * Keeps `today`, `timeZone` and `regionalSettings` current, at midnight and on every return to
+ * the foreground. Returns a function that stops tracking.
  */
 export function startDayTracker(
   state: AppStateStore,
   writer: Writer,
   { clock, system }: Services,
 ): () => void {
-  let timeZone = clock.getTimeZone();
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshToday(): void {
@@ -34,17 +34,20 @@ export function startDayTracker(
     }
   }
 
-  function refreshTimeZone(): void {
-    if (clock.getTimeZone() === timeZone) return;
-    timeZone = clock.getTimeZone();
-    // Applying the zone reloads the app, so it waits for pending writes.
-    void writer.enqueue(() => clock.applyTimeZone()).then(refreshToday);
+  async function refreshTimeZone(): Promise<void> {
+    const timeZone = clock.getTimeZone();
+    if (timeZone === state.getState().timeZone) return;
+    await clock.applyTimeZone();
+    state.setState({ timeZone });
+    refreshToday();
   }
 
   refreshToday();
   const unsubscribe = system.subscribeToForeground((isForeground) => {
     if (!isForeground) return;
-    refreshTimeZone();
+    // Applying a zone reloads the app, so it waits for pending writes. After a failure `timeZone`
+    // is unchanged, so the next return to the foreground retries.
+    writer.enqueue(refreshTimeZone).catch(noop);
     refreshRegionalSettings();
     refreshToday();
   });

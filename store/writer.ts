@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { Mutex } from 'es-toolkit/promise';
 
 import type { Command, CommandContext } from '@/domain/command';
@@ -19,6 +20,8 @@ export interface Writer {
   enqueue: <Result>(task: () => Promise<Result>) => Promise<Result>;
   /** Wraps `command` as an action: queue, compute, award milestones, save, then commit. */
   createAction: <Input = void>(command: Command<Input>) => Action<Input>;
+  /** Like `createAction`, for a write that the user did not ask for: a failure shows no toast. */
+  createBackgroundAction: <Input = void>(command: Command<Input>) => Action<Input>;
   createContext: () => CommandContext;
 }
 
@@ -39,7 +42,19 @@ export function createWriter(state: AppStateStore, services: Services): Writer {
     return { today: toLocalDate(now), now: now.toISOString(), createId: services.createId };
   }
 
-  async function runCommand<Input>(command: Command<Input>, input: Input): Promise<WriteResult> {
+  function showErrorToast(error: unknown): void {
+    const message =
+      error instanceof RuleViolation
+        ? translate(`rules.${error.code}`, error.values)
+        : translate('common.writeFailed');
+    state.setState({ toast: { message, isError: true } });
+  }
+
+  async function runCommand<Input>(
+    command: Command<Input>,
+    input: Input,
+    onError: (error: unknown) => void,
+  ): Promise<WriteResult> {
     const { status, document: previous } = state.getState();
     if (status !== 'ready') return { ok: false };
 
@@ -52,11 +67,7 @@ export function createWriter(state: AppStateStore, services: Services): Writer {
       }
       return { ok: true, previous, next };
     } catch (error) {
-      const message =
-        error instanceof RuleViolation
-          ? translate(`rules.${error.code}`, error.values)
-          : translate('common.writeFailed');
-      state.setState({ toast: { message, isError: true } });
+      onError(error);
       return { ok: false };
     }
   }
@@ -64,6 +75,7 @@ export function createWriter(state: AppStateStore, services: Services): Writer {
   return {
     enqueue,
     createContext,
-    createAction: (command) => (input) => enqueue(() => runCommand(command, input)),
+    createAction: (command) => (input) => enqueue(() => runCommand(command, input, showErrorToast)),
+    createBackgroundAction: (command) => (input) => enqueue(() => runCommand(command, input, noop)),
   };
 }
