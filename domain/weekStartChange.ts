@@ -81,6 +81,8 @@ export interface WeekStartEffect {
   /** The week whose last day moves, as it will be after the change. */
   week: Week;
   isCurrentWeek: boolean;
+  /** The change only undoes an earlier one that has not taken effect. */
+  isCancellation: boolean;
   /** Goals whose `targetCount` exceeds the number of days in `week`. */
   overflowingGoals: Goal[];
 }
@@ -99,6 +101,7 @@ export function getWeekStartEffect(
   return {
     week,
     isCurrentWeek: week.index === currentWeek.index,
+    isCancellation: getWeekStartAt(document.profile, week.index) === weekStart,
     overflowingGoals: getActiveWeekGoals(document, week.index).filter(
       (goal) => goal.targetCount > countWeekDays(week),
     ),

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useReminderTaps } from '@/components/reminders/useReminderTaps';
 import { useAppState } from '@/hooks/useAppState';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -9,6 +10,7 @@ export function RootNavigator(): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const isOnboarded = useAppState((state) => state.document.profile.onboardingDone);
+  useReminderTaps();
 
   return (
     <Stack

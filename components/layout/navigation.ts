@@ -8,6 +8,12 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
+/** Shows the Today tab, closing any screens above the tabs. */
+export function openToday(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 /** Shows `week` in the Week Plan tab, closing any screens above the tabs. */
 export function openWeekPlan(week: Week): void {
   if (router.canDismiss()) router.dismissAll();

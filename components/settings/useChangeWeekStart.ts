@@ -1,0 +1,46 @@
+import { useConfirm } from '@/components/overlays/useConfirm';
+import type { WeekStart } from '@/domain/schemas';
+import { getWeekStartEffect, type WeekStartEffect } from '@/domain/weekStartChange';
+import { countWeekDays } from '@/domain/weeks';
+import { useFormatters } from '@/hooks/useAppState';
+import { translate } from '@/i18n/translate';
+import { useAppStore } from '@/providers/StoreProvider';
+
+function describeOverflow({ week, overflowingGoals }: WeekStartEffect): string {
+  return translate('settings.weekStart.overflow', {
+    count: overflowingGoals.length,
+    dayCount: countWeekDays(week),
+    titles: overflowingGoals
+      .map(({ title }) => translate('settings.weekStart.goalTitle', { title }))
+      .join('\n'),
+  });
+}
+
+/** Returns a function that states the effect of a new week start and applies it if confirmed. */
+export function useChangeWeekStart(): (weekStart: WeekStart) => Promise<void> {
+  const { state, actions } = useAppStore();
+  const { formatDate } = useFormatters();
+  const confirm = useConfirm();
+
+  return async (weekStart) => {
+    const { document, today } = state.getState();
+    if (weekStart === document.profile.weekStart) return;
+
+    const effect = getWeekStartEffect(document, weekStart, today);
+    const kind = effect.isCancellation ? 'cancellation' : 'change';
+    const day = translate(`settings.weekStart.${weekStart}`);
+    const weekEnd = translate(
+      effect.isCurrentWeek ? 'settings.weekStart.thisWeekEnds' : 'settings.weekStart.nextWeekEnds',
+      { date: formatDate(effect.week.endDate, 'weekdayDayMonth') },
+    );
+    const paragraphs = [translate(`settings.weekStart.${kind}.message`, { weekEnd, day })];
+    if (effect.overflowingGoals.length > 0) paragraphs.push(describeOverflow(effect));
+
+    const isConfirmed = await confirm({
+      title: translate(`settings.weekStart.${kind}.title`, { day }),
+      message: paragraphs.join('\n\n'),
+      confirmLabel: translate(`settings.weekStart.${kind}.confirm`, { day }),
+    });
+    if (isConfirmed) await actions.changeWeekStart(weekStart);
+  };
+}
