@@ -23,16 +23,20 @@ export function isRoleAtGoalLimit(weekGoals: { roleId: string }[], roleId: strin
   return weekGoals.filter((goal) => goal.roleId === roleId).length >= MAX_GOALS_PER_ROLE;
 }
 
-function assertBelowGoalLimit(document: AppDocument, role: Role, weekIndex: number): void {
-  if (isRoleAtGoalLimit(getWeekGoals(document, weekIndex), role.id)) {
+function assertBelowGoalLimit(role: Role, weekGoals: { roleId: string }[]): void {
+  if (isRoleAtGoalLimit(weekGoals, role.id)) {
     throw new RuleViolation('goalLimit', { roleName: role.name });
   }
 }
 
-function assertRoleAcceptsGoal(document: AppDocument, roleId: string, weekIndex: number): void {
+export function assertRoleAcceptsGoal(
+  document: AppDocument,
+  roleId: string,
+  weekGoals: { roleId: string }[],
+): void {
   const role = requireRole(document, roleId);
   if (role.archived) throw new RuleViolation('roleArchived', { roleName: role.name });
-  assertBelowGoalLimit(document, role, weekIndex);
+  assertBelowGoalLimit(role, weekGoals);
 }
 
 /** Validates `goal`, storing a blank note and an empty `plannedDays` as absent. */
@@ -57,7 +61,7 @@ export function addGoal(
     createdAt: context.now,
   });
   assertWeekEditable(document, weekIndex);
-  assertRoleAcceptsGoal(document, goal.roleId, weekIndex);
+  assertRoleAcceptsGoal(document, goal.roleId, getWeekGoals(document, weekIndex));
   return { ...document, goals: [...document.goals, goal] };
 }
 
@@ -68,7 +72,9 @@ export function updateGoal(
   const goal = requireGoal(document, goalId);
   const weekIndex = getWeekIndex(goal.weekStartDate);
   assertWeekEditable(document, weekIndex);
-  if (input.roleId !== goal.roleId) assertRoleAcceptsGoal(document, input.roleId, weekIndex);
+  if (input.roleId !== goal.roleId) {
+    assertRoleAcceptsGoal(document, input.roleId, getWeekGoals(document, weekIndex));
+  }
   return { ...document, goals: replaceById(document.goals, parseGoal({ ...goal, ...input })) };
 }
 
@@ -108,7 +114,7 @@ export function restoreGoal(
   if (document.goals.some((candidate) => candidate.id === goal.id)) return document;
   const weekIndex = getWeekIndex(goal.weekStartDate);
   assertWeekEditable(document, weekIndex);
-  assertBelowGoalLimit(document, requireRole(document, goal.roleId), weekIndex);
+  assertBelowGoalLimit(requireRole(document, goal.roleId), getWeekGoals(document, weekIndex));
 
   const goals = document.goals.slice();
   goals.splice(goalIndex, 0, goal);

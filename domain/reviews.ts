@@ -2,19 +2,22 @@ import type { CommandContext } from '@/domain/command';
 import type { LocalDate } from '@/domain/dates';
 import { countCompletions, isGoalComplete, summarizeWeek } from '@/domain/goalProgress';
 import { assertWeekEditable } from '@/domain/goals';
-import { findReview, findRole, getWeekGoals } from '@/domain/lookups';
+import { findReview, getWeekGoals } from '@/domain/lookups';
 import { addGoals } from '@/domain/planning';
-import { getPlanningWeek } from '@/domain/reviewSchedule';
+import { getReviewPlan } from '@/domain/reviewPlan';
 import { parseRecord, RuleViolation } from '@/domain/ruleViolation';
 import {
   type AppDocument,
   type Goal,
+  reflectionInputSchema,
   type ReviewDraft,
   reviewDraftSchema,
   type ReviewOutcome,
   reviewSchema,
 } from '@/domain/schemas';
 import { getWeekAt, getWeekIndex, getWeekOfDate } from '@/domain/weeks';
+
+export const REVIEW_STEP = { lookBack: 0, reflect: 1, reconnect: 2, plan: 3 } as const;
 
 export function findReviewDraft(document: AppDocument, weekIndex: number): ReviewDraft | undefined {
   return document.reviewDrafts.find((draft) => getWeekIndex(draft.weekStartDate) === weekIndex);
@@ -44,6 +47,15 @@ export function getDraftOutcome(
   if (chosenOutcome) return chosenOutcome;
   if (isGoalComplete(document, goal)) return 'done';
   return countCompletions(document, goal) > 0 ? 'partial' : undefined;
+}
+
+/** Returns the draft's step, or an earlier one whose input is incomplete or invalid. */
+export function getResumeStepIndex(document: AppDocument, weekIndex: number): number {
+  const draft = getReviewDraft(document, weekIndex);
+  const goals = getWeekGoals(document, weekIndex);
+  if (goals.some((goal) => !getDraftOutcome(document, draft, goal))) return REVIEW_STEP.lookBack;
+  if (reflectionInputSchema.safeParse(draft).success) return draft.stepIndex;
+  return Math.min(draft.stepIndex, REVIEW_STEP.reflect);
 }
 
 function assertWeekReviewable(document: AppDocument, weekIndex: number, today: LocalDate): void {
@@ -109,12 +121,8 @@ export function saveReview(
     reviews: [...document.reviews, review],
     reviewDrafts: getOtherDrafts(document, weekIndex),
   };
-  const planningWeek = getPlanningWeek(document, weekIndex, context.today);
-  // A role that was archived after its goal was drafted is no longer part of the plan.
-  const newGoals = draft.newGoals.filter(
-    (goal) => findRole(document, goal.roleId)?.archived === false,
-  );
-  return addGoals(reviewedDocument, { weekIndex: planningWeek.index, newGoals }, context);
+  const { week, draftGoals } = getReviewPlan(document, draft, context.today);
+  return addGoals(reviewedDocument, { weekIndex: week.index, newGoals: draftGoals }, context);
 }
 
 /** Turns the review of a week that has not ended back into a draft. Later goals are kept. */

@@ -2,6 +2,13 @@ import { mapValues } from 'es-toolkit/object';
 
 import type { Command } from '@/domain/command';
 import { addCompletion, removeCompletion } from '@/domain/completions';
+import {
+  addDraftGoal,
+  copyAllGoalsToDraft,
+  copyGoalToDraft,
+  removeDraftGoal,
+  updateDraftGoal,
+} from '@/domain/draftGoals';
 import { addGoal, deleteGoal, restoreGoal, updateGoal } from '@/domain/goals';
 import { markMilestoneShown } from '@/domain/milestones';
 import { deleteUnstartedGoals, repeatLastWeek } from '@/domain/planning';
@@ -36,7 +43,17 @@ const GOAL_COMMANDS = {
   removeCompletion,
 };
 const ROLE_COMMANDS = { addRole, updateRole, moveRole, archiveRole, restoreRole, deleteRole };
-const REVIEW_COMMANDS = { updateReviewDraft, saveReview, reopenReview, markMilestoneShown };
+const REVIEW_COMMANDS = {
+  updateReviewDraft,
+  addDraftGoal,
+  updateDraftGoal,
+  removeDraftGoal,
+  copyGoalToDraft,
+  copyAllGoalsToDraft,
+  saveReview,
+  reopenReview,
+  markMilestoneShown,
+};
 const PROFILE_COMMANDS = {
   saveStatement,
   setOnboardingStep,
