@@ -1,6 +1,16 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useState,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/layout/Screen';
@@ -64,15 +74,23 @@ interface StepContentProps extends PropsWithChildren {
   subtitle?: string;
   /** Buttons that stay at the bottom, above the keyboard. */
   footer: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function StepContent({ title, subtitle, footer, children }: StepContentProps): ReactElement {
+export function StepContent({
+  title,
+  subtitle,
+  footer,
+  scrollRef,
+  children,
+}: StepContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         tabIndex={0}
         bottomOffset={footerHeight - bottom + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
