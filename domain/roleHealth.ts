@@ -2,11 +2,11 @@ import { range } from 'es-toolkit/math';
 
 import { countDaysBetween, DAYS_PER_WEEK, getTimestampDate, type LocalDate } from '@/domain/dates';
 import { summarizeGoals } from '@/domain/goalProgress';
-import { getRoleWeekGoals } from '@/domain/lookups';
+import { getActiveRoles, getRoleWeekGoals } from '@/domain/lookups';
 import type { AppDocument, Goal, Role } from '@/domain/schemas';
 import { getWeekOfDate } from '@/domain/weeks';
 
-const HEALTH_WEEK_COUNT = 4;
+export const HEALTH_WEEK_COUNT = 4;
 const MIN_GREEN_PERCENTAGE = 70;
 const MIN_AMBER_PERCENTAGE = 40;
 
@@ -50,4 +50,15 @@ export function calculateRoleHealth(
   const isUnplanned = !hasGoals(1) && (!hasGoals(0) || !hasGoals(2));
   const status = isUnplanned ? 'red' : getStatusForPercentage(percentage ?? 0);
   return { status, percentage, isUnplanned };
+}
+
+/** Returns the health of each active role, in the user's order. */
+export function listRoleHealth(
+  document: AppDocument,
+  today: LocalDate,
+): { role: Role; health: RoleHealth }[] {
+  return getActiveRoles(document).map((role) => ({
+    role,
+    health: calculateRoleHealth(document, role, today),
+  }));
 }
