@@ -23,3 +23,7 @@ export function openWeekPlan(week: Week): void {
 export function openReview(week: Week): void {
   router.navigate({ pathname: '/review/[week]', params: { week: week.startDate } });
 }
+
+export function openRoleDetail(roleId: string): void {
+  router.navigate({ pathname: '/roles/[id]', params: { id: roleId } });
+}

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useConfirm } from '@/components/overlays/useConfirm';
+import { useConfirmDiscard } from '@/components/overlays/useConfirmDiscard';
 import { useCloseOverlay } from '@/hooks/useOverlay';
-import { translate } from '@/i18n/translate';
 
 export const SHEET_CLOSE_DURATION_MS = 200;
 
@@ -19,7 +18,7 @@ export interface SheetController {
 /** Creates the controller for a `Sheet`, in a component shown through `useOpenOverlay`. */
 export function useSheet({ isDirty }: { isDirty: boolean } = { isDirty: false }): SheetController {
   const closeOverlay = useCloseOverlay();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
 
   // A timer rather than the animation's callback, which an interrupted animation never calls.
@@ -36,16 +35,7 @@ export function useSheet({ isDirty }: { isDirty: boolean } = { isDirty: false })
 
   async function requestClose(): Promise<void> {
     if (isClosing) return;
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: translate('common.discard.title'),
-        message: translate('common.discard.message'),
-        confirmLabel: translate('common.discard.confirm'),
-        cancelLabel: translate('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canClose) close();
+    if (!isDirty || (await confirmDiscard())) close();
   }
 
   return { isDirty, isClosing, close, requestClose };
