@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { RootNavigator } from '@/components/layout/RootNavigator';
+import { MilestonePresenter } from '@/components/milestones/MilestonePresenter';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useAppState } from '@/hooks/useAppState';
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactElement | null {
   const { system } = useServices();
   const areFontsReady = useAppFonts();
   const status = useAppState((state) => state.status);
+  const isOnboarded = useAppState((state) => state.document.profile.onboardingDone);
   const isReady = areFontsReady && status !== 'loading';
 
   useEffect(() => {
@@ -22,6 +24,7 @@ export default function RootLayout(): ReactElement | null {
   return (
     <OverlayHost>
       <RootNavigator />
+      {isOnboarded && <MilestonePresenter />}
     </OverlayHost>
   );
 }
