@@ -32,7 +32,7 @@ function getNextDate(now: ReminderTrigger, time: LocalTime): LocalDate {
   return time > now.time ? now.date : addCalendarDays(now.date, 1);
 }
 
-function getMorningMessage(document: AppDocument, weekIndex: number): ReminderMessage {
+export function getMorningMessage(document: AppDocument, weekIndex: number): ReminderMessage {
   const goals = getActiveWeekGoals(document, weekIndex);
   if (goals.length === 0) return { key: 'planWeek' };
   const count = goals.filter((goal) => !isGoalComplete(document, goal)).length;
