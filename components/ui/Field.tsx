@@ -5,6 +5,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" className="flex-row items-start gap-1.5">
+      <Icon name="alert" size={18} color="danger" />
+      <Text variant="caption" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 interface FieldProps extends PropsWithChildren {
   label: string;
   /** Shown opposite the label. */
@@ -24,14 +35,7 @@ export function Field({ label, accessory, error, children }: FieldProps): ReactE
         {accessory}
       </View>
       {children}
-      {error !== undefined && (
-        <View role="alert" className="flex-row items-start gap-1.5">
-          <Icon name="alert" size={18} color="danger" />
-          <Text variant="caption" color="danger" className="flex-1">
-            {error}
-          </Text>
-        </View>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }
