@@ -18,13 +18,13 @@ export default function SettingsScreen(): ReactElement {
     <TabScreen title={translate('common.tabs.settings')}>
       <PurposeAndRolesLinks />
       <SectionHeader title={translate('settings.reminders')} />
+      <PermissionNotice />
       <Card>
         <DividedList>
           <MorningReminderRow isCollapsible />
           <ReviewReminderRow />
         </DividedList>
       </Card>
-      <PermissionNotice />
       <SectionHeader title={translate('settings.preferences')} />
       <Card className="gap-3 py-4">
         <ThemeField />

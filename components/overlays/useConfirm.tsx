@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Dialog } from '@/components/overlays/Dialog';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,8 @@ import { translate } from '@/i18n/translate';
 interface Confirmation {
   title: string;
   message: string;
+  /** Shown between the message and the buttons. */
+  details?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -16,6 +18,7 @@ interface Confirmation {
 function ConfirmDialog({
   title,
   message,
+  details,
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -30,6 +33,7 @@ function ConfirmDialog({
 
   return (
     <Dialog title={title} message={message} onDismiss={() => settleDialog(false)}>
+      {details}
       <Button
         testID="dialog-confirm"
         label={confirmLabel}

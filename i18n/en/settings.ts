@@ -21,10 +21,9 @@ export const settings = {
       message: 'Your last change hasn’t taken effect yet, so this undoes it. %{weekEnd}',
       confirm: 'Keep %{day}',
     },
-    goalTitle: '“%{title}”',
     overflow: {
-      one: 'With only %{dayCount} days, this goal’s target no longer fits:\n%{titles}',
-      other: 'With only %{dayCount} days, these goals’ targets no longer fit:\n%{titles}',
+      one: 'With only %{dayCount} days, this goal’s target no longer fits:',
+      other: 'With only %{dayCount} days, these goals’ targets no longer fit:',
     },
   },
   version: 'Weekstone %{version}',

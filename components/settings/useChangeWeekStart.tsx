@@ -1,20 +1,10 @@
 import { useConfirm } from '@/components/overlays/useConfirm';
+import { OverflowNotice } from '@/components/settings/OverflowNotice';
 import type { WeekStart } from '@/domain/schemas';
-import { getWeekStartEffect, type WeekStartEffect } from '@/domain/weekStartChange';
-import { countWeekDays } from '@/domain/weeks';
+import { getWeekStartEffect } from '@/domain/weekStartChange';
 import { useFormatters } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
 import { useAppStore } from '@/providers/StoreProvider';
-
-function describeOverflow({ week, overflowingGoals }: WeekStartEffect): string {
-  return translate('settings.weekStart.overflow', {
-    count: overflowingGoals.length,
-    dayCount: countWeekDays(week),
-    titles: overflowingGoals
-      .map(({ title }) => translate('settings.weekStart.goalTitle', { title }))
-      .join('\n'),
-  });
-}
 
 /** Returns a function that states the effect of a new week start and applies it if confirmed. */
 export function useChangeWeekStart(): (weekStart: WeekStart) => Promise<void> {
@@ -33,12 +23,11 @@ export function useChangeWeekStart(): (weekStart: WeekStart) => Promise<void> {
       effect.isCurrentWeek ? 'settings.weekStart.thisWeekEnds' : 'settings.weekStart.nextWeekEnds',
       { date: formatDate(effect.week.endDate, 'weekdayDayMonth') },
     );
-    const paragraphs = [translate(`settings.weekStart.${kind}.message`, { weekEnd, day })];
-    if (effect.overflowingGoals.length > 0) paragraphs.push(describeOverflow(effect));
 
     const isConfirmed = await confirm({
       title: translate(`settings.weekStart.${kind}.title`, { day }),
-      message: paragraphs.join('\n\n'),
+      message: translate(`settings.weekStart.${kind}.message`, { weekEnd, day }),
+      details: <OverflowNotice effect={effect} />,
       confirmLabel: translate(`settings.weekStart.${kind}.confirm`, { day }),
     });
     if (isConfirmed) await actions.changeWeekStart(weekStart);
