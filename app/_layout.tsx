@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { RootNavigator } from '@/components/layout/RootNavigator';
 import { MilestonePresenter } from '@/components/milestones/MilestonePresenter';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { DocumentBoundary } from '@/components/recovery/DocumentBoundary';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/providers/ServicesProvider';
@@ -23,8 +24,10 @@ export default function RootLayout(): ReactElement | null {
   if (!isReady) return null;
   return (
     <OverlayHost>
-      <RootNavigator />
-      {isOnboarded && <MilestonePresenter />}
+      <DocumentBoundary>
+        <RootNavigator />
+        {isOnboarded && <MilestonePresenter />}
+      </DocumentBoundary>
     </OverlayHost>
   );
 }

@@ -17,6 +17,8 @@ export interface AppState {
   /** Commands run only while 'ready'. In the other states `document` is an empty placeholder. */
   status: 'loading' | 'ready' | 'recovery';
   document: AppDocument;
+  /** How many times an import or erase has replaced `document` since launch. */
+  replacementCount: number;
   /** The only source of the current date for screens. */
   today: LocalDate;
   /** The zone that `Date` follows. */
@@ -37,6 +39,7 @@ export function createAppState(services: Services): AppStateStore {
   return createStore<AppState>(() => ({
     status: 'loading',
     document: createNewUserDocument(services),
+    replacementCount: 0,
     today: toLocalDate(services.clock.getNow()),
     timeZone: services.clock.getTimeZone(),
     regionalSettings: services.system.getRegionalSettings(),

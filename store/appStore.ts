@@ -1,5 +1,7 @@
 import type { Services } from '@/services/services';
 import { type AppStateStore, createAppState, type Toast } from '@/store/appState';
+import { type BackupActions, createBackupActions } from '@/store/backup/backupActions';
+import { startBackupScheduler } from '@/store/backup/backupScheduler';
 import { startDayTracker } from '@/store/dayTracker';
 import { createDocumentActions, type DocumentActions } from '@/store/documentActions';
 import { loadDocument } from '@/store/launch';
@@ -7,7 +9,7 @@ import { createReminderActions, type ReminderActions } from '@/store/reminders/r
 import { startReminderSync } from '@/store/reminders/reminderSync';
 import { createWriter } from '@/store/writer';
 
-export interface AppActions extends DocumentActions, ReminderActions {
+export interface AppActions extends DocumentActions, ReminderActions, BackupActions {
   loadDocument: () => Promise<void>;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
@@ -29,6 +31,7 @@ export function createAppStore(services: Services): AppStore {
   const actions: AppActions = {
     ...createDocumentActions(writer),
     ...createReminderActions(state, writer, services),
+    ...createBackupActions({ state, writer, services }),
     loadDocument: () => loadDocument(state, writer, services),
     showToast: (toast) => state.setState({ toast }),
     hideToast: () => state.setState({ toast: null }),
@@ -38,6 +41,7 @@ export function createAppStore(services: Services): AppStore {
     const stopFunctions = [
       startDayTracker(state, writer, services),
       startReminderSync(state, writer, services),
+      startBackupScheduler({ state, writer, services }),
       state.subscribe(({ status, today }, previous) => {
         if (status !== previous.status || today !== previous.today) void evaluateMilestones();
       }),

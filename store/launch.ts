@@ -1,25 +1,37 @@
+import type { AppDocument } from '@/domain/schemas';
+import { translate } from '@/i18n/translate';
 import type { Services } from '@/services/services';
-import type { AppStateStore } from '@/store/appState';
+import type { AppState, AppStateStore } from '@/store/appState';
 import type { Writer } from '@/store/writer';
+
+/** Resolves the stored document, or the placeholder for a new user. Rejects when data is lost. */
+async function readDocument(
+  { status, document: placeholder }: AppState,
+  { storage, snapshotFiles }: Services,
+): Promise<AppDocument> {
+  const document = await storage.load();
+  if (document) return document;
+  // AsyncStorage also returns null for a database that it lost and for a retried failed read.
+  if (status === 'recovery' || (await snapshotFiles.listNames()).length > 0) {
+    throw new Error('The stored document is missing, and this is not a first launch');
+  }
+  return placeholder;
+}
 
 /** Reads the stored document into memory, or enters recovery. Never writes. */
 export function loadDocument(
   state: AppStateStore,
   writer: Writer,
-  { storage, snapshotFiles }: Services,
+  services: Services,
 ): Promise<void> {
   return writer.enqueue(async () => {
-    try {
-      const document = await storage.load();
-      if (document) {
-        state.setState({ status: 'ready', document });
-        return;
-      }
-      // AsyncStorage also returns null for a database that it lost and for a retried failed read.
-      const isDataMissing =
-        state.getState().status === 'recovery' || (await snapshotFiles.listNames()).length > 0;
-      state.setState({ status: isDataMissing ? 'recovery' : 'ready' });
-    } catch {
+    const document = await readDocument(state.getState(), services).catch(() => null);
+    if (document) {
+      state.setState({ status: 'ready', document, toast: null });
+    } else if (state.getState().status === 'recovery') {
+      const message = translate('backup.recovery.retryFailed');
+      state.setState({ toast: { message, isError: true } });
+    } else {
       state.setState({ status: 'recovery' });
     }
   });

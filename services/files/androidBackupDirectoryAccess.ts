@@ -4,13 +4,15 @@ import { Directory, File } from 'expo-file-system';
 import type { BackupDirectoryAccess } from '@/services/files/backupDirectoryAccess';
 import { JSON_MIME_TYPE } from '@/services/files/deviceFileSystem';
 
+const DEVICE_STORAGE_URI = 'content://com.android.externalstorage.documents/';
+
 /**
  * For a content URI, `name` is the last segment of the document id. That is the display name on
  * device storage, after a volume prefix at the top level ("primary:Backups"). Other providers use
  * an opaque id, which identifies the entry just as well.
  */
 function getEntryName(entry: File | Directory): string {
-  return entry.name.replace(/^(primary|[0-9A-F]{4}-[0-9A-F]{4}):(?=.)/, '');
+  return entry.name.replace(/^(primary|home|[0-9A-F]{4}-[0-9A-F]{4}):/, '');
 }
 
 function openDirectory(directoryUri: string): Directory {
@@ -29,7 +31,8 @@ export const androidBackupDirectoryAccess: BackupDirectoryAccess = {
   async pickDirectory() {
     try {
       const directory = await Directory.pickDirectoryAsync();
-      return { uri: directory.uri, name: getEntryName(directory) };
+      const hasDisplayName = directory.uri.startsWith(DEVICE_STORAGE_URI);
+      return { uri: directory.uri, name: hasDisplayName ? getEntryName(directory) : '' };
     } catch (error) {
       if (isPickerCancellation(error)) return null;
       throw error;

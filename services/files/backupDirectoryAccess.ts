@@ -1,5 +1,6 @@
 export interface BackupDirectory {
   uri: string;
+  /** Empty when the provider has no name that a user would recognize. */
   name: string;
 }
 

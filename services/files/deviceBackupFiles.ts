@@ -14,12 +14,23 @@ import {
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker puts its copies. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+const PICKED_COPY_NAME = 'picked.tmp';
 
 async function shareFile(fileName: string, text: string): Promise<void> {
   // The file outlives the call, because on Android the receiving app may read it later.
   const file = new File(ensureCacheDirectory(EXPORT_DIRECTORY_NAME), fileName);
   file.write(text);
   await shareAsync(file.uri, { mimeType: JSON_MIME_TYPE, UTI: 'public.json' });
+}
+
+/**
+ * Some Android providers report size 0 for a file of any size. A copy is streamed to disk off the
+ * UI thread and has a real size, so the size limit still applies before anything is in memory.
+ */
+async function copyToCache(file: File): Promise<File> {
+  const copy = new File(ensureCacheDirectory(PICKER_DIRECTORY_NAME), PICKED_COPY_NAME);
+  await file.copy(copy, { overwrite: true });
+  return copy;
 }
 
 async function pickFile(): Promise<ReadableFile | null> {
@@ -30,8 +41,10 @@ async function pickFile(): Promise<ReadableFile | null> {
     copyToCacheDirectory: Platform.OS === 'ios',
   });
   const asset = assets?.[0];
+  if (!asset) return null;
   // The size comes from the file, because `asset.size` can be null.
-  return asset ? toReadableFile(new File(asset.uri)) : null;
+  const file = new File(asset.uri);
+  return toReadableFile(file.size ? file : await copyToCache(file));
 }
 
 async function deleteTemporaryFiles(): Promise<void> {

@@ -24,7 +24,7 @@ export function toReadableFile(file: File): ReadableFile {
   return {
     // The native size of a missing file is null, despite its declared type.
     size: file.size ?? 0,
-    // `file.text()` keeps a byte order mark on Android; TextDecoder drops it.
-    readText: async () => new TextDecoder().decode(await file.bytes()),
+    // On Android, `file.text()` keeps a byte order mark and garbles other encodings silently.
+    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.bytes()),
   };
 }
