@@ -22,7 +22,12 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-        <Stack.Screen name="review/[week]" options={{ gestureEnabled: false }} />
+        {/* One instance for all weeks, so that two forms never hold the same draft. */}
+        <Stack.Screen
+          name="review/[week]"
+          dangerouslySingular={() => 'review'}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="roles/index" />
         <Stack.Screen name="roles/[id]" />
         <Stack.Screen name="purpose" />
