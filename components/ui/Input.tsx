@@ -11,6 +11,7 @@ const SheetTextInput = cssInterop(BottomSheetTextInput, { className: 'style' });
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;
+  ref?: (input: unknown) => void;
   variant?: 'label' | 'quote';
   isInvalid?: boolean;
   /** Set for an input on a card or dialog. An input in a sheet detects this itself. */

@@ -34,7 +34,10 @@ export function TextField<Values extends FieldValues, Output>({
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const text: string = field.value ?? '';
   const length = countCharacters(text);
 
@@ -51,6 +54,8 @@ export function TextField<Values extends FieldValues, Output>({
       error={getErrorText(fieldState.error?.message, maxLength)}
     >
       <Input
+        // Lets the form focus an invalid field, which scrolls its error into view.
+        ref={ref}
         aria-label={label}
         value={text}
         isInvalid={fieldState.invalid}
