@@ -1,1 +1,49 @@
-export { NotFoundScreen as default } from '@/components/layout/NotFoundScreen';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ArchivedRoleList } from '@/components/roles/ArchivedRoleList';
+import { SortableRoleList } from '@/components/roles/SortableRoleList';
+import { useRoleEditor } from '@/components/roles/useRoleEditor';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { MAX_ACTIVE_ROLE_COUNT } from '@/domain/limits';
+import { getActiveRoles } from '@/domain/lookups';
+import { useAppState } from '@/hooks/useAppState';
+import { translate } from '@/i18n/translate';
+
+export default function RolesScreen(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const roles = useAppState((state) => getActiveRoles(state.document));
+  const { openNewRole } = useRoleEditor();
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={translate('roles.title')}
+        actions={<IconButton icon="add" label={translate('roles.add')} onPress={openNewRole} />}
+      />
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: bottom + 24 }}
+      >
+        <SectionHeader
+          title={translate('roles.active')}
+          detail={translate('roles.activeCount', {
+            roleCount: roles.length,
+            maxRoleCount: MAX_ACTIVE_ROLE_COUNT,
+          })}
+        />
+        <SortableRoleList roles={roles} scrollRef={scrollRef} />
+        <Text variant="caption" font="regular" color="muted" className="px-1">
+          {translate(roles.length > 1 ? 'roles.reorderHint' : 'roles.addHint')}
+        </Text>
+        <ArchivedRoleList />
+      </Animated.ScrollView>
+    </Screen>
+  );
+}

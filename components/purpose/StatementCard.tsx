@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { StatementSheet } from '@/components/purpose/StatementSheet';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
-import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { getTimestampDate } from '@/domain/dates';
 import type { Statement } from '@/domain/schemas';
 import { findCurrentStatement } from '@/domain/statements';
@@ -45,13 +45,16 @@ function StatementInvitation(): ReactElement {
       <Text color="onGradient" className="mt-1">
         {translate('purpose.empty.message')}
       </Text>
-      <View className="-mb-1 mt-3 items-start">
-        <PillButton
-          icon="edit"
-          label={translate('purpose.write')}
-          onPress={() => openOverlay(<StatementSheet />)}
-        />
-      </View>
+      <Touchable
+        aria-label={translate('purpose.write')}
+        className="mt-4 max-w-full flex-row items-center gap-2 self-start rounded-button bg-onGradient px-4 py-2"
+        onPress={() => openOverlay(<StatementSheet />)}
+      >
+        <Icon name="edit" size={18} color="gradientStart" />
+        <Text font="semibold" color="gradientStart" className="shrink">
+          {translate('purpose.write')}
+        </Text>
+      </Touchable>
     </>
   );
 }

@@ -94,11 +94,13 @@ export function ArchiveRoleDialog({
           </Text>
         </Touchable>
       )}
-      <Button
-        testID="dialog-confirm"
-        label={translate('roles.archive.action')}
-        onPress={() => settleDialog({ shouldRemoveGoals })}
-      />
+      <View className="mt-1">
+        <Button
+          testID="dialog-confirm"
+          label={translate('roles.archive.action')}
+          onPress={() => settleDialog({ shouldRemoveGoals })}
+        />
+      </View>
       <Button
         variant="ghost"
         label={translate('common.cancel')}

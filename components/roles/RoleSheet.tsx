@@ -40,7 +40,11 @@ export function RoleSheet({ role, initialColor }: RoleSheetProps): ReactElement 
     const conflict = findRoleNameConflict(document, input.name, role?.id);
     if (conflict) {
       const key = conflict.archived ? 'roles.sheet.archivedDuplicate' : 'rules.duplicateRoleName';
-      setError('name', { message: translate(key, { roleName: conflict.name }) });
+      setError(
+        'name',
+        { message: translate(key, { roleName: conflict.name }) },
+        { shouldFocus: true },
+      );
       return;
     }
     const result = await (role ? updateRole({ ...input, roleId: role.id }) : addRole(input));

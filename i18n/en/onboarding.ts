@@ -1,1 +1,45 @@
-export const onboarding = {};
+export const onboarding = {
+  skip: 'Skip for now',
+  introduction: {
+    title: 'Make room for what matters',
+    subtitle: 'Weekstone turns your purpose into a few small steps each week.',
+    purpose: { title: 'Start with your purpose', detail: 'A few lines on who you want to be' },
+    roles: { title: 'Name your roles', detail: 'One or two goals for each, every week' },
+    checkIn: { title: 'Check in, then look back', detail: 'A tap a day and a short weekly review' },
+    privacy: 'No account. Everything stays on your phone.',
+    start: 'Get started',
+    restore: 'Restore from a backup',
+  },
+  statement: {
+    title: 'What matters most to you?',
+    subtitle: 'Write a few lines to steer by. You can change them anytime.',
+    unchanged: 'Left empty, your saved purpose stays as it is.',
+  },
+  roles: {
+    title: 'Who are you in your life?',
+    subtitle:
+      'Pick the roles you want to give time to. Tap one you have picked to make it your own.',
+    emptyTitle: 'No roles yet',
+    emptyMessage: 'Pick at least one. Three to five is a good start.',
+    suggestions: 'Suggestions',
+    addLabel: 'Add %{roleName}',
+    removeLabel: 'Remove %{roleName}',
+    custom: 'Your own',
+    limit: 'That’s all %{maxRoleCount} roles. You can swap them later in Settings.',
+  },
+  goals: {
+    title: 'What will you do this week?',
+    subtitle: 'One or two small goals for each role. Tap an idea, or add your own.',
+    reviewed: 'You’ve reviewed this week, so its plan is closed.',
+    schedule: { one: 'Once this week', other: 'On %{count} days this week' },
+  },
+  reminder: {
+    title: 'Start each day with a nudge',
+    subtitle: 'One quiet reminder in the morning, at a time that suits you.',
+    previewLabel: 'Example reminder: %{text}',
+    privacy: 'Your goals and purpose never appear in it.',
+    enable: 'Turn on and finish',
+    decline: 'Finish without a reminder',
+    finish: 'Finish',
+  },
+};

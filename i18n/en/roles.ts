@@ -1,6 +1,8 @@
 export const roles = {
   title: 'Roles',
-  intro: 'The parts of life you give time to. Drag to set their order on Today and Week Plan.',
+  reorderHint:
+    'Drag the handles to set the order on Today and Week Plan. Tap a role to see its history.',
+  addHint: 'Add a role for each part of life you want to give time to.',
   active: 'Active',
   activeCount: '%{roleCount} of %{maxRoleCount}',
   archivedDetail: 'History is kept',

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { StepContent } from '@/components/layout/StepScreen';
+import { ContinueButton } from '@/components/onboarding/ContinueButton';
+import type { StepProps } from '@/components/onboarding/stepProps';
+import { StatementField } from '@/components/purpose/StatementField';
+import { StatementPrompts } from '@/components/purpose/StatementPrompts';
+import type { StatementForm } from '@/components/purpose/useStatementForm';
+import { Notice } from '@/components/ui/Notice';
+import { translate } from '@/i18n/translate';
+
+interface StatementStepProps extends Pick<StepProps, 'onContinue'> {
+  form: StatementForm;
+}
+
+export function StatementStep({ form, onContinue }: StatementStepProps): ReactElement {
+  const { control, hasStatement } = form;
+  const isEmpty = useWatch({ control, name: 'text' }).trim() === '';
+  return (
+    <StepContent
+      title={translate('onboarding.statement.title')}
+      subtitle={translate('onboarding.statement.subtitle')}
+      footer={<ContinueButton isSkipping={isEmpty} onPress={onContinue} />}
+    >
+      <StatementField control={control} hasStarters />
+      {isEmpty && hasStatement && (
+        <Notice tone="primary" icon="info" message={translate('onboarding.statement.unchanged')} />
+      )}
+      <StatementPrompts />
+    </StepContent>
+  );
+}
