@@ -14,9 +14,11 @@ import { translate } from '@/i18n/translate';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 import { useServices } from '@/providers/ServicesProvider';
 
+const HALO_ALPHA = 0.1;
+
 function MedalWithHalo({ milestoneKey }: { milestoneKey: MilestoneKey }): ReactElement {
-  const [haloColor] = MEDAL_STYLES[milestoneKey].gradient;
-  const haloStyle = { backgroundColor: getTintColor(haloColor) };
+  const [, haloColor] = MEDAL_STYLES[milestoneKey].gradient;
+  const haloStyle = { backgroundColor: getTintColor(haloColor, HALO_ALPHA) };
   return (
     <View className="mb-1 items-center gap-4">
       <View className="rounded-full p-3" style={haloStyle}>

@@ -10,9 +10,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/theme';
 import { compareWeeks } from '@/domain/comparison';
+import { countDaysBetween } from '@/domain/dates';
 import type { ProgressSummary } from '@/domain/goalProgress';
 import type { AppDocument } from '@/domain/schemas';
-import { useToday } from '@/hooks/useAppState';
+import { useCurrentWeek, useToday } from '@/hooks/useAppState';
 import { formatFraction, formatPercentage } from '@/i18n/formatters';
 import { translate } from '@/i18n/translate';
 
@@ -42,11 +43,16 @@ function WeekFigure({ label, summary, color }: WeekFigureProps): ReactElement {
 }
 
 export function ComparisonSection({ document }: { document: AppDocument }): ReactElement {
-  const { overall, roles } = compareWeeks(document, useToday());
+  const today = useToday();
+  const remainingDayCount = countDaysBetween(today, useCurrentWeek().endDate) + 1;
+  const { overall, roles } = compareWeeks(document, today);
   const hint = roles.length > 0 ? 'noPreviousWeek' : 'noGoals';
   return (
     <>
-      <SectionHeader title={translate('progress.comparison.title')} />
+      <SectionHeader
+        title={translate('progress.comparison.title')}
+        detail={translate('progress.comparison.daysLeft', { count: remainingDayCount })}
+      />
       <Card>
         <DividedList>
           <View className="flex-row flex-wrap items-center justify-between gap-2 py-4">

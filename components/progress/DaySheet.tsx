@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/useSheet';
@@ -48,6 +48,7 @@ export function DaySheet({ initialDate }: { initialDate: LocalDate }): ReactElem
   const sheet = useSheet();
   const today = useToday();
   const { formatDate } = useFormatters();
+  const { height: windowHeight } = useWindowDimensions();
   const [date, setDate] = useState(initialDate);
   // The sheet never shrinks, or the next tap on an arrow would land on the backdrop and close it.
   const [minListHeight, setMinListHeight] = useState(INITIAL_LIST_HEIGHT);
@@ -83,7 +84,7 @@ export function DaySheet({ initialDate }: { initialDate: LocalDate }): ReactElem
   return (
     <Sheet controller={sheet} title={title} header={header}>
       <View
-        style={{ minHeight: minListHeight }}
+        style={{ minHeight: Math.min(minListHeight, windowHeight) }}
         onLayout={({ nativeEvent }) => setMinListHeight(Math.floor(nativeEvent.layout.height))}
       >
         <DividedList>

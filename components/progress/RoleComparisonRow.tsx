@@ -14,7 +14,7 @@ import { useTheme } from '@/providers/ThemeProvider';
 
 function formatFigures({ percentage, completedCount, targetCount }: ProgressSummary): string {
   return percentage === null
-    ? formatPercentage(percentage)
+    ? translate('common.noGoals')
     : `${formatPercentage(percentage)} · ${formatFraction(completedCount, targetCount)}`;
 }
 
@@ -24,9 +24,9 @@ export function RoleComparisonRow({ comparison }: { comparison: RoleComparison }
   const roleColor = useRoleColor(role);
   return (
     <View accessible testID={`role-comparison-${role.id}`} className="gap-1 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="label" font="semibold" className="shrink">
+      <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+        <View className="min-w-40 flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text variant="label" font="semibold" className="max-w-full shrink">
             {role.name}
           </Text>
           {role.archived && <Badge label={translate('common.archived')} />}

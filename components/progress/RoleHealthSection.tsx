@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openRoleDetail } from '@/components/layout/navigation';
 import { CardHint } from '@/components/progress/CardHint';
 import { HEALTH_TONES, RoleHealthBadge } from '@/components/roles/RoleHealthBadge';
 import { RoleTile } from '@/components/roles/RoleTile';
@@ -27,13 +27,13 @@ function RoleHealthRow({ role, health }: { role: Role; health: RoleHealth }): Re
     <Touchable
       testID={`role-health-${role.id}`}
       className="flex-row items-center gap-3 py-3"
-      onPress={() => router.navigate({ pathname: '/roles/[id]', params: { id: role.id } })}
+      onPress={() => openRoleDetail(role.id)}
     >
       <RoleTile role={role} />
       <View className="flex-1 gap-2">
-        <View className="flex-row items-end gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text variant="label" font="semibold" className="shrink">
+        <View className="flex-row flex-wrap items-end gap-x-2">
+          <View className="min-w-28 flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="label" font="semibold" className="max-w-full shrink">
               {role.name}
             </Text>
             <RoleHealthBadge status={status} />

@@ -28,9 +28,9 @@ interface StreakCardProps {
 function StreakCard({ kind, streak }: StreakCardProps): ReactElement {
   return (
     <Card accessible className="flex-1 py-4">
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row items-center gap-2">
         <AccentTile {...TILES[kind]} size={30} />
-        <Text variant="caption" color="muted" className="min-w-[60px] flex-1">
+        <Text variant="glyph" font="medium" color="muted" className="flex-1">
           {translate(`progress.streaks.${kind}.title`)}
         </Text>
       </View>

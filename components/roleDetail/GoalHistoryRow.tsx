@@ -42,7 +42,8 @@ export function GoalHistoryRow({
       className={clsx(
         'border-x border-border bg-surface px-4',
         isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card border-b',
+        // The overlap hides the seam that rounding leaves between rows at a fractional density.
+        isLast ? 'rounded-b-card border-b' : '-mb-px pb-px',
       )}
     >
       <Touchable

@@ -39,6 +39,7 @@ export const progress = {
   },
   comparison: {
     title: 'This week and last',
+    daysLeft: { one: 'Last day', other: '%{count} days left' },
     previousFigures: 'was %{figures}',
     noPreviousGoals: 'none last week',
     up: { one: 'Up 1 point', other: 'Up %{count} points' },

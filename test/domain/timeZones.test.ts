@@ -9,6 +9,7 @@ const DATE_TEST_PATHS = [
   'dayStatus',
   'streaks',
   'roleHealth',
+  'heatmap',
 ].map((name) => path.join(__dirname, `${name}.test.ts`));
 
 // Jest gives a test a copy of process.env, so only a new process can have another zone.
