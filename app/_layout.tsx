@@ -10,6 +10,9 @@ import { useServices } from '@/providers/ServicesProvider';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
 
+/** Puts the tabs under a screen that a link opened directly, so that screen can be dismissed. */
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function RootLayout(): ReactElement | null {
   const { system } = useServices();
   const areFontsReady = useAppFonts();
