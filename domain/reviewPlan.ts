@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit/array';
 
 import type { LocalDate } from '@/domain/dates';
+import { MAX_GOALS_PER_ROLE } from '@/domain/limits';
 import { findRole, getActiveWeekGoals, getWeekGoals } from '@/domain/lookups';
 import { getPlanningWeek } from '@/domain/reviewSchedule';
 import type { AppDocument, Goal, NewGoal, ReviewDraft } from '@/domain/schemas';
@@ -12,7 +13,8 @@ export type PlannedGoal = Goal | NewGoal;
 
 /** A goal of the reviewed week, a planned goal, or the pair when one continues the other. */
 export type ReviewPlanEntry = { roleId: string } & (
-  | { sourceGoal: Goal; plannedGoal: PlannedGoal | undefined }
+  | { sourceGoal: Goal; plannedGoal: undefined }
+  | { sourceGoal: Goal; plannedGoal: PlannedGoal }
   | { sourceGoal: undefined; plannedGoal: PlannedGoal }
 );
 
@@ -44,7 +46,9 @@ function buildEntries(sourceGoals: Goal[], plannedGoals: PlannedGoal[]): ReviewP
     const plannedGoal = plannedGoals.find(
       (goal) => findSourceGoal(sourceGoals, goal) === sourceGoal,
     );
-    return { roleId: (plannedGoal ?? sourceGoal).roleId, sourceGoal, plannedGoal };
+    return plannedGoal
+      ? { roleId: plannedGoal.roleId, sourceGoal, plannedGoal }
+      : { roleId: sourceGoal.roleId, sourceGoal, plannedGoal };
   });
   const pairedGoals = sourceEntries.flatMap((entry) => entry.plannedGoal ?? []);
   const otherEntries = difference(plannedGoals, pairedGoals).map((plannedGoal) => ({
@@ -75,4 +79,10 @@ export function getReviewPlan(
   const plannedGoals = [...storedGoals, ...draftGoals];
   const entries = buildEntries(sourceGoals, plannedGoals).filter(hasActiveRole);
   return { week, draftGoals, plannedGoals, entries };
+}
+
+/** Returns how many goals `roleId` has above the limit, after the stored plan gained goals. */
+export function countExcessGoals({ plannedGoals }: ReviewPlan, roleId: string): number {
+  const goalCount = plannedGoals.filter((goal) => goal.roleId === roleId).length;
+  return Math.max(goalCount - MAX_GOALS_PER_ROLE, 0);
 }

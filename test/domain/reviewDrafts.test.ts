@@ -1,5 +1,10 @@
 import { copyGoal } from '@/domain/planning';
-import { getDraftOutcome, getReviewDraft, updateReviewDraft } from '@/domain/reviews';
+import {
+  getDraftOutcome,
+  getResumeStepIndex,
+  getReviewDraft,
+  updateReviewDraft,
+} from '@/domain/reviews';
 import { changeWeekStart } from '@/domain/weekStartChange';
 import {
   buildContext,
@@ -85,5 +90,18 @@ describe('updateReviewDraft', () => {
     expect(() =>
       updateDraft(buildDocument({ reviews: [buildReview()] }), { wentWell: 'More' }),
     ).toThrow('code=weekReviewed');
+  });
+});
+
+describe('getResumeStepIndex', () => {
+  const outcomes = { [unstartedGoal.id]: 'dropped' };
+
+  it.each([
+    ['the stored step', { outcomes }, 3],
+    ['the first step when a goal has no outcome', {}, 0],
+    ['the second step when a reflection is too long', { outcomes, wentWell: 'a'.repeat(1001) }, 1],
+  ])('returns %s', (_, changes, expected) => {
+    const document = updateDraft(planned, { stepIndex: 3, ...changes });
+    expect(getResumeStepIndex(document, WEEK_INDEX)).toBe(expected);
   });
 });
