@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DataSettings } from '@/components/backup/DataSettings';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { MorningReminderRow } from '@/components/reminders/MorningReminderRow';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -30,6 +31,7 @@ export default function SettingsScreen(): ReactElement {
         <ThemeField />
         <WeekStartField />
       </Card>
+      <DataSettings />
       <AboutFooter />
     </TabScreen>
   );

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { openReview, openToday } from '@/components/layout/navigation';
 import { parseReviewId } from '@/domain/reminder';
@@ -13,16 +14,16 @@ import { useAppStore } from '@/providers/StoreProvider';
 export function useReminderTaps(): void {
   const { reminderScheduler } = useServices();
   const { state } = useAppStore();
+  const pathname = usePathname();
 
-  useEffect(
-    () =>
-      reminderScheduler.subscribeToTaps((id) => {
-        const { profile } = state.getState().document;
-        if (!profile.onboardingDone) return;
-        const weekStartDate = parseReviewId(id);
-        if (weekStartDate === undefined) openToday();
-        else openReview(getWeekOfRecord(profile, { weekStartDate }));
-      }),
-    [reminderScheduler, state],
-  );
+  const openReminder = useEffectEvent((id: string) => {
+    const { profile } = state.getState().document;
+    // A replay can hold an unsaved statement. A review saves its draft, and sheets stay open.
+    if (!profile.onboardingDone || pathname === '/replay') return;
+    const weekStartDate = parseReviewId(id);
+    if (weekStartDate === undefined) openToday();
+    else openReview(getWeekOfRecord(profile, { weekStartDate }));
+  });
+
+  useEffect(() => reminderScheduler.subscribeToTaps((id) => openReminder(id)), [reminderScheduler]);
 }
