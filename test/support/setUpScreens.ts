@@ -14,3 +14,5 @@ jest.dontMock('@shopify/flash-list');
 
 // The test renderer has no native handles, and bottom-sheet warns when its scroll view lacks one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Reanimated's `useScrollOffset`, which the sortable list uses, warns for the same reason.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
