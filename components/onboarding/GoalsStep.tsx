@@ -10,6 +10,7 @@ import { RoleCard } from '@/components/roles/RoleCard';
 import { DividedList } from '@/components/ui/DividedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { findReview, getActiveRoles, getActiveWeekGoals, groupGoalsByRole } from '@/domain/lookups';
 import { useActions, useCurrentWeek, useDocument } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
@@ -58,7 +59,10 @@ export function GoalsStep({ onContinue }: Pick<StepProps, 'onContinue'>): ReactE
               ))}
             </DividedList>
             {roleGoals.length === 0 && (
-              <View className="pb-3.5 pt-2">
+              <View className="gap-3.5 pb-3.5">
+                <Text variant="caption" color="muted">
+                  {translate('onboarding.goals.empty')}
+                </Text>
                 <GoalSuggestions
                   roleId={role.id}
                   excludedTitles={[]}

@@ -23,7 +23,7 @@ export function StatementStep({ form, onContinue }: StatementStepProps): ReactEl
       subtitle={translate('onboarding.statement.subtitle')}
       footer={<ContinueButton isSkipping={isEmpty} onPress={onContinue} />}
     >
-      <StatementField control={control} hasStarters />
+      <StatementField form={form} hasStarters />
       {isEmpty && hasStatement && (
         <Notice tone="primary" icon="info" message={translate('onboarding.statement.unchanged')} />
       )}

@@ -1,28 +1,30 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { StatementForm } from '@/components/purpose/useStatementForm';
+import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { PillButton } from '@/components/ui/PillButton';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_STATEMENT_LENGTH } from '@/domain/limits';
-import type { StatementInput } from '@/domain/schemas';
 import { translate } from '@/i18n/translate';
 
 const STARTER_KEYS = ['person', 'time', 'best'] as const;
 
 interface StatementFieldProps {
-  control: Control<StatementInput>;
+  form: StatementForm;
   /** Offers sentence openings, each of which appends a line. */
   hasStarters: boolean;
 }
 
-export function StatementField({ control, hasStarters }: StatementFieldProps): ReactElement {
+export function StatementField({ form, hasStarters }: StatementFieldProps): ReactElement {
+  const { control, focusInput } = form;
   const { field } = useController({ control, name: 'text' });
   const starters = STARTER_KEYS.map((key) => translate(`purpose.starters.${key}`));
 
   function appendStarter(starter: string): void {
     field.onChange(`${field.value.trimEnd()}\n${starter} `.trimStart());
+    focusInput();
   }
 
   return (
@@ -39,11 +41,11 @@ export function StatementField({ control, hasStarters }: StatementFieldProps): R
       />
       {hasStarters && (
         <Field label={translate('purpose.starters.title')}>
-          <View className="-my-1 flex-row flex-wrap gap-x-2">
+          <View className="flex-row flex-wrap gap-2">
             {starters.map((starter) => (
-              <PillButton
+              <Chip
                 key={starter}
-                icon="add"
+
                 label={`${starter}…`}
                 onPress={() => appendStarter(starter)}
               />

@@ -10,7 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { translate } from '@/i18n/translate';
 
 export function StatementSheet(): ReactElement {
-  const { control, hasStatement, saveStatement } = useStatementForm();
+  const form = useStatementForm();
+  const { control, hasStatement, saveStatement } = form;
   // Saving the first statement must not resize the sheet while it closes.
   const [isFirstStatement] = useState(!hasStatement);
   const { isDirty } = useFormState({ control });
@@ -22,7 +23,7 @@ export function StatementSheet(): ReactElement {
 
   return (
     <Sheet controller={sheet} title={translate('purpose.sheet.title')}>
-      <StatementField control={control} hasStarters={isFirstStatement} />
+      <StatementField form={form} hasStarters={isFirstStatement} />
       {!isFirstStatement && (
         <Notice tone="primary" icon="history" message={translate('purpose.sheet.versionHint')} />
       )}

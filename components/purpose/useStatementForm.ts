@@ -9,6 +9,7 @@ export interface StatementForm {
   control: Control<StatementInput>;
   hasStatement: boolean;
   getText: () => string;
+  focusInput: () => void;
   /** Resolves false after a validation error or a failed write, and keeps the typed text. */
   saveStatement: () => Promise<boolean>;
 }
@@ -17,7 +18,7 @@ export interface StatementForm {
 export function useStatementForm(): StatementForm {
   const actions = useActions();
   const statement = useAppState((state) => findCurrentStatement(state.document));
-  const { control, getValues, handleSubmit } = useForm<StatementInput>({
+  const { control, getValues, handleSubmit, setFocus } = useForm<StatementInput>({
     resolver: zodResolver(statementInputSchema),
     values: { text: statement?.text ?? '' },
   });
@@ -35,6 +36,7 @@ export function useStatementForm(): StatementForm {
     control,
     hasStatement: statement !== undefined,
     getText: () => getValues('text'),
+    focusInput: () => setFocus('text'),
     saveStatement,
   };
 }
