@@ -4,7 +4,7 @@ import { getRoleWeekGoals, getSortedRoles, getWeekGoals } from '@/domain/lookups
 import type { AppDocument, Goal, Role } from '@/domain/schemas';
 import { getWeekOfDate } from '@/domain/weeks';
 
-export interface Comparison {
+interface Comparison {
   current: ProgressSummary;
   previous: ProgressSummary;
   /** Percentage points between the rounded percentages. Null when either week has no goals. */

@@ -25,7 +25,7 @@ export function RoleComparisonRow({ comparison }: { comparison: RoleComparison }
   return (
     <View accessible testID={`role-comparison-${role.id}`} className="gap-1 py-3">
       <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-        <View className="min-w-40 flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="min-w-44 flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="label" font="semibold" className="max-w-full shrink">
             {role.name}
           </Text>
