@@ -45,14 +45,17 @@ export function Input({
         onBlur?.(event);
       }}
       className={clsx(
-        `text-${variant} rounded-input border-[1.5px] px-3.5 py-3 text-text outline-none`,
+        `text-${variant} rounded-input border-[1.5px] px-3.5 py-3 outline-none`,
         // The height limit makes long text scroll inside, keeping the caret above the keyboard.
         inputProps.multiline ? 'max-h-44 min-h-20' : 'min-h-12',
         isInSheet || isOnSurface ? 'bg-surfaceVariant' : 'bg-surface',
         isInvalid ? 'border-danger' : validBorder,
         className,
       )}
-      style={{ fontFamily: FONT_FAMILIES[variant === 'quote' ? 'serif' : 'regular'] }}
+      style={{
+        color: colors.text,
+        fontFamily: FONT_FAMILIES[variant === 'quote' ? 'serif' : 'regular'],
+      }}
       {...inputProps}
     />
   );
