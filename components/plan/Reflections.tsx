@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { Review } from '@/domain/schemas';
 import { translate } from '@/i18n/translate';
 
-const REFLECTION_FIELDS = ['wentWell', 'toChange'] as const;
+export const REFLECTION_FIELDS = ['wentWell', 'toChange'] as const;
 
 /** The review's non-empty reflections, each under its label. */
 export function Reflections({ review }: { review: Review }): ReactElement {

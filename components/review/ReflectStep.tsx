@@ -3,6 +3,7 @@ import { type Control, useFormState } from 'react-hook-form';
 
 import { StepContent } from '@/components/layout/StepScreen';
 import { IntendedChangeCard } from '@/components/plan/IntendedChangeCard';
+import { REFLECTION_FIELDS } from '@/components/plan/Reflections';
 import { FooterError } from '@/components/review/FooterError';
 import type { ReflectionValues } from '@/components/review/useReflectionForm';
 import { Button } from '@/components/ui/Button';
@@ -13,8 +14,6 @@ import { getIntendedChange } from '@/domain/reviewSchedule';
 import { useAppState } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
 
-const FIELD_NAMES = ['wentWell', 'toChange'] as const;
-
 interface ReflectStepProps {
   weekIndex: number;
   control: Control<ReflectionValues>;
@@ -24,7 +23,7 @@ interface ReflectStepProps {
 export function ReflectStep({ weekIndex, control, onContinue }: ReflectStepProps): ReactElement {
   const intendedChange = useAppState((state) => getIntendedChange(state.document, weekIndex));
   const { errors } = useFormState({ control });
-  const invalidName = FIELD_NAMES.find((name) => errors[name]);
+  const invalidName = REFLECTION_FIELDS.find((name) => errors[name]);
 
   return (
     <StepContent
@@ -44,7 +43,7 @@ export function ReflectStep({ weekIndex, control, onContinue }: ReflectStepProps
       }
     >
       <Card className="gap-5 py-4">
-        {FIELD_NAMES.map((name) => (
+        {REFLECTION_FIELDS.map((name) => (
           <TextField
             key={name}
             multiline

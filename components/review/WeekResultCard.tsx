@@ -30,7 +30,7 @@ export function WeekResultCard({ weekIndex }: { weekIndex: number }): ReactEleme
           </Text>
         )}
       </View>
-      <View className="grow basis-44 gap-2">
+      <View className="grow basis-40 gap-2">
         <Text variant="caption" color="muted">
           {translate('review.lookBack.roleHealth')}
         </Text>
@@ -38,9 +38,9 @@ export function WeekResultCard({ weekIndex }: { weekIndex: number }): ReactEleme
           <View
             key={role.id}
             accessible
-            className="flex-row flex-wrap items-center justify-end gap-x-2"
+            className="flex-row flex-wrap items-center justify-between gap-x-2"
           >
-            <Text variant="caption" className="min-w-0 grow basis-16">
+            <Text variant="caption" className="max-w-full">
               {role.name}
             </Text>
             <RoleHealthBadge status={calculateRoleHealth(document, role, today).status} />

@@ -13,7 +13,7 @@ export const NEXT_WEEK_START_DATE = '2027-01-18';
 export const REVIEW_URL = `/review/${WEEK_START_DATE}`;
 
 /** Both outcomes are preselected: Read is done, and Walk is partly done. */
-export const STARTED_GOALS = [
+const STARTED_GOALS = [
   { title: 'Read', targetCount: 1, dates: ['2027-01-11'] },
   { title: 'Walk', targetCount: 3, dates: ['2027-01-12'] },
 ];
@@ -25,7 +25,7 @@ export function buildReviewDocument(goals = STARTED_GOALS, overrides = {}) {
   return buildDocumentWithGoals(goals, { milestones, deviceState, ...overrides });
 }
 
-export function buildDraft(overrides = {}) {
+function buildDraft(overrides = {}) {
   return {
     weekStartDate: WEEK_START_DATE,
     stepIndex: 0,
