@@ -38,8 +38,11 @@ export const localTimeSchema = z.iso.time({ precision: -1 });
 export const weekdaySchema = z.int().min(SUNDAY).max(SATURDAY);
 export const colorSchema = z.string().regex(/^#(?:[0-9a-f]{3}){1,2}$/i);
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+export const timestampSchema = z
+  .string()
+  // Other tools write a space for the "T", and an offset without its colon.
+  .overwrite((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true }))
   .transform((value) => new Date(value).toISOString())
   // An offset can move the UTC year outside 0000-9999, which the next import would reject.
   .pipe(z.iso.datetime());
