@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { DialogIcon } from '@/components/backup/DialogIcon';
 import { FailureNotice } from '@/components/backup/FailureNotice';
@@ -15,6 +16,8 @@ import { translate } from '@/i18n/translate';
 export function EraseDialog(): ReactElement {
   const { eraseAllData } = useActions();
   const closeOverlay = useCloseOverlay();
+  // On a small phone the field and its button fit above the keyboard only without the explanation.
+  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
   const [text, setText] = useState('');
   const [phase, setPhase] = useState<'confirming' | 'erasing' | 'failed'>('confirming');
   const isErasing = phase === 'erasing';
@@ -30,8 +33,8 @@ export function EraseDialog(): ReactElement {
   return (
     <Dialog
       title={translate('backup.erase.confirmTitle')}
-      message={translate('backup.erase.message')}
-      illustration={<DialogIcon icon="delete" accent="red" />}
+      message={isCompact ? undefined : translate('backup.erase.message')}
+      illustration={!isCompact && <DialogIcon icon="delete" accent="red" />}
       onDismiss={isErasing ? noop : closeOverlay}
     >
       <View className="mb-2 gap-3">

@@ -10,6 +10,10 @@ async function downloadFile(fileName: string, text: string): Promise<void> {
   link.click();
 }
 
+async function readText(file: File): Promise<string> {
+  return new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer());
+}
+
 function chooseFile(): Promise<ReadableFile | null> {
   const input = document.createElement('input');
   input.type = 'file';
@@ -21,8 +25,7 @@ function chooseFile(): Promise<ReadableFile | null> {
     function resolveChoice(): void {
       const file = input.files?.[0];
       input.remove();
-      // `Blob.text` decodes UTF-8 and drops a byte order mark.
-      resolve(file ? { size: file.size, readText: () => file.text() } : null);
+      resolve(file ? { size: file.size, readText: () => readText(file) } : null);
     }
     input.addEventListener('change', resolveChoice);
     input.addEventListener('cancel', resolveChoice);

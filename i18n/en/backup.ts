@@ -18,9 +18,9 @@ export const backup = {
     nothingReadable: 'None of the data could be read, so there’s nothing to save.',
   },
   offer: {
-    title: 'Keep a copy of your progress',
+    title: 'Keep your progress safe',
     message:
-      'Your review is saved, on this phone only. A backup keeps it safe if the phone is lost.',
+      'Your review is saved, but only on this phone. A backup protects it if you lose the phone.',
     confirm: 'Export a backup',
     cancel: 'Not now',
   },
@@ -59,7 +59,7 @@ export const backup = {
     message:
       'Weekstone keeps a copy from each of the last 7 days you used it, and from before an import. They stay on this phone, so they don’t replace a backup.',
     daily: '%{time} · Daily snapshot',
-    import: '%{time} · Before an import or restore',
+    import: '%{time} · Before import or restore',
     empty: 'There are no snapshots on this phone yet.',
     failed: 'Couldn’t read the snapshots. Close this and try again.',
   },
@@ -93,7 +93,7 @@ export const backup = {
   recovery: {
     title: 'Your data couldn’t be opened',
     message:
-      'Nothing has been changed or deleted. Trying again or restarting your phone often helps.',
+      'Nothing changes until you choose what to do. Trying again or restarting your phone often helps.',
     retryFailed: 'Your data still couldn’t be opened.',
     restoreSection: 'Get your data back',
     snapshot: 'Restore a snapshot',

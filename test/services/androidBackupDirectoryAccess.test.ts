@@ -50,6 +50,14 @@ describe('pickDirectory', () => {
     expect(await access.pickDirectory()).toEqual({ uri, name: expectedName });
   });
 
+  it.each([
+    ['the root of a volume', `${PROVIDER_URI}/tree/primary%3A/`],
+    ['a provider with opaque ids', 'content://cloud/tree/acc%3D1%3Bdoc%3D42/'],
+  ])('gives no name for %s', async (_description, uri) => {
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(new Directory(uri));
+    expect(await access.pickDirectory()).toEqual({ uri, name: '' });
+  });
+
   it('resolves null when the user cancels', async () => {
     const error = Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(error);

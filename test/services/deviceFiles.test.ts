@@ -90,9 +90,32 @@ describe('pickFile', () => {
     expect(await file.readText()).toBe(TEXT);
   });
 
-  it('gives a file whose read rejects when it is unreadable', async () => {
-    setNextPickedFile(TEXT).delete();
+  it('measures a copy when the provider reports size 0', async () => {
+    setNextPickedFile('読書');
+    const nativeFile = Object.getPrototypeOf(File.prototype);
+    const sizeSpy = jest.spyOn(nativeFile, 'size', 'get').mockReturnValueOnce(0);
+
     const file = await backupFiles.pickFile();
+    sizeSpy.mockRestore();
+    expect(file.size).toBe(6);
+    expect(await file.readText()).toBe('読書');
+  });
+
+  it('refuses to read Latin-1 text rather than garble it', async () => {
+    setNextPickedFile(Uint8Array.from(Buffer.from('Père', 'latin1')));
+    const file = await backupFiles.pickFile();
+    await expect(file.readText()).rejects.toThrow();
+  });
+
+  it('rejects when the picked file does not exist', async () => {
+    setNextPickedFile(TEXT).delete();
+    await expect(backupFiles.pickFile()).rejects.toThrow('does not exist');
+  });
+
+  it('gives a file whose read rejects when it is unreadable', async () => {
+    const pickedFile = setNextPickedFile(TEXT);
+    const file = await backupFiles.pickFile();
+    pickedFile.delete();
     await expect(file.readText()).rejects.toThrow('does not exist');
   });
 });
