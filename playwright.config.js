@@ -7,6 +7,7 @@ const ORIGIN = `http://127.0.0.1:${PORT}`;
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  tsconfig: 'tsconfig.json',
   workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },

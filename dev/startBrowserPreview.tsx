@@ -36,7 +36,9 @@ export function startBrowserPreview(): void {
   };
 
   // Under automation the menu stays out of screenshots, and tests reach its controls directly.
-  Object.assign(window, { devControls: { scheduler, failNextWrite: sandbox.failNextWrite } });
+  Object.assign(window, {
+    devControls: { scheduler, store, failNextWrite: sandbox.failNextWrite },
+  });
   function BrowserDevMenu(): ReactElement | null {
     return navigator.webdriver ? null : <DevMenu sandbox={sandbox} commands={commands} />;
   }
