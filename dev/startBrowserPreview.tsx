@@ -6,11 +6,6 @@ import { createBrowserServices } from '@/dev/standIns/browserServices';
 import { createIndexedDbKeyValueStore } from '@/dev/standIns/indexedDbKeyValueStore';
 import { registerApp } from '@/registerApp';
 
-function isPageReload(): boolean {
-  const [entry] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-  return entry?.type === 'reload';
-}
-
 export function startBrowserPreview(): void {
   const store = createIndexedDbKeyValueStore();
   const services = createBrowserServices(store);
@@ -18,7 +13,7 @@ export function startBrowserPreview(): void {
   const scheduler = services.reminderScheduler;
 
   // A reload keeps the current data, sample or real. Any other visit follows `?scenario=`.
-  if (!isPageReload()) {
+  if (navigation.activation?.navigationType !== 'reload') {
     const requestedName = new URLSearchParams(location.search).get('scenario');
     void sandbox.selectScenario(SCENARIO_NAMES.find((name) => name === requestedName) ?? null);
   }

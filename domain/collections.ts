@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 /** Caches `compute` by the identity of its argument, which is safe for immutable collections. */
 export function memoizeByReference<Key extends object, Value>(

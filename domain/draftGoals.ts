@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { CommandContext } from '@/domain/command';
 import type { LocalDate } from '@/domain/dates';

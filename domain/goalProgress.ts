@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getCompletionDates, getWeekGoals } from '@/domain/lookups';
 import type { AppDocument, Goal } from '@/domain/schemas';

@@ -1,5 +1,6 @@
-import { chunk } from 'es-toolkit/array';
-import { range, sumBy } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { addCalendarDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '@/domain/dates';
 import {

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import { memoizeByReference } from '@/domain/collections';
 import type { Review } from '@/domain/schemas';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { CommandContext } from '@/domain/command';
 import type { LocalDate, Timestamp } from '@/domain/dates';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { sortByCreation } from '@/domain/collections';
 import type { CommandContext } from '@/domain/command';

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { LocalDate } from '@/domain/dates';
 import { MAX_GOALS_PER_ROLE } from '@/domain/limits';

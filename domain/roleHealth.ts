@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { countDaysBetween, DAYS_PER_WEEK, getTimestampDate, type LocalDate } from '@/domain/dates';
 import { summarizeGoals } from '@/domain/goalProgress';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { rangeRight } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 
 import type { LocalDate } from '@/domain/dates';
 import { summarizeGoals } from '@/domain/goalProgress';

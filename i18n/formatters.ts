@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { memoizeByReference } from '@/domain/collections';
 import { addCalendarDays, type LocalDate, type LocalTime, toInstant } from '@/domain/dates';

@@ -1,4 +1,5 @@
-import { mapKeys, mapValues } from 'es-toolkit/object';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { createContext, type PropsWithChildren, type ReactElement, useEffect } from 'react';

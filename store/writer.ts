@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { Mutex } from 'es-toolkit/promise';
+import { noop } from 'es-toolkit/function/noop';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { Command, CommandContext } from '@/domain/command';
 import { toLocalDate } from '@/domain/dates';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

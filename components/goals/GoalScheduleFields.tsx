@@ -1,5 +1,5 @@
-import { xor } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { xor } from 'es-toolkit/array/xor';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,6 @@ import { translate } from '@/i18n/translate';
 
 export function JournalList({ reviews }: { reviews: Review[] }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Review>>(null);
   const [query, setQuery] = useState('');
   // Typing does not wait for the list to render.
   const appliedQuery = useDeferredValue(query.trim());
@@ -25,21 +24,15 @@ export function JournalList({ reviews }: { reviews: Review[] }): ReactElement {
   });
   useAnnouncement(isSearching ? countLabel : undefined);
 
-  function changeQuery(nextQuery: string): void {
-    setQuery(nextQuery);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <>
-      <JournalSearchField query={query} onChange={changeQuery} />
+      <JournalSearchField query={query} onChange={setQuery} />
       <FlashList
-        ref={listRef}
+        // A new list starts at the top. FlashList also throws on a late layout of a removed row.
+        key={appliedQuery}
         data={matches}
         keyExtractor={(review) => review.id}
         renderItem={({ item }) => <JournalCard review={item} />}
-        // The default follows the first visible item, but new results start at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 12 }}

@@ -1,4 +1,5 @@
-import { random, range } from 'es-toolkit/math';
+import { random } from 'es-toolkit/math/random';
+import { range } from 'es-toolkit/math/range';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {

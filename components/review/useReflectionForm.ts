@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { debounce } from 'es-toolkit/function';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { debounce } from 'es-toolkit/function/debounce';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 

@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit/math';
-import { isPlainObject } from 'es-toolkit/predicate';
-import { attempt } from 'es-toolkit/util';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { attempt } from 'es-toolkit/util/attempt';
 import * as z from 'zod';
 
 import {

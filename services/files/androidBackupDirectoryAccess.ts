@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { Directory, File } from 'expo-file-system';
 
 import type { BackupDirectoryAccess } from '@/services/files/backupDirectoryAccess';

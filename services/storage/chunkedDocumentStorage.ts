@@ -1,7 +1,7 @@
-import { difference } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
-import { sumBy } from 'es-toolkit/math';
-import { attempt } from 'es-toolkit/util';
+import { difference } from 'es-toolkit/array/difference';
+import { noop } from 'es-toolkit/function/noop';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { type AppDocument, SCHEMA_VERSION } from '@/domain/schemas';
 import type { DocumentStorage } from '@/services/storage/documentStorage';

@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import { memoizeByReference } from '@/domain/collections';
 import { type AppDocument, documentSchema, SCHEMA_VERSION } from '@/domain/schemas';

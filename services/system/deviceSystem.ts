@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import Constants from 'expo-constants';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';

@@ -1,5 +1,6 @@
-import { difference, without } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
+import { difference } from 'es-toolkit/array/difference';
+import { without } from 'es-toolkit/array/without';
+import { noop } from 'es-toolkit/function/noop';
 
 import { serializeBackup } from '@/domain/backup/backupFile';
 import {

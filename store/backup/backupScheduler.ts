@@ -1,4 +1,5 @@
-import { debounce, noop } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
 
 import { runAutomaticBackup } from '@/store/backup/automaticBackup';
 import type { BackupContext } from '@/store/backup/backupContext';

@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import { BackupError } from '@/domain/backup/backupError';
 import { MAX_GOAL_TITLE_LENGTH } from '@/domain/limits';

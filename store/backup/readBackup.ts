@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { BackupError } from '@/domain/backup/backupError';
 import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTES } from '@/domain/backup/backupFile';

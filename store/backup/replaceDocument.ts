@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { awardMilestones } from '@/domain/milestones';
 import type { AppDocument } from '@/domain/schemas';

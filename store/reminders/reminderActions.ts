@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { isAnyReminderOn, type ReminderKind } from '@/domain/reminder';
 import { updateReminderSettings } from '@/domain/settings';

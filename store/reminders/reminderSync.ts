@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { toLocalDate, toLocalTime } from '@/domain/dates';
 import { setScheduledIds } from '@/domain/reminder';
