@@ -18,7 +18,11 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // The time input follows the browser's own language, not the page's locale.
+      env: { ...process.env, LANGUAGE: 'en_GB' },
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

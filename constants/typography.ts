@@ -27,7 +27,7 @@ export const TYPE_SCALE = {
   /** A letter or digit inside a circle or tile. */
   glyph: { size: 13, lineHeight: 18, font: 'semibold', maxScale: 1.3 },
   /** The percentage inside a ring. */
-  figure: { size: 17, lineHeight: 22, font: 'bold', maxScale: 1 },
+  figure: { size: 16, lineHeight: 22, font: 'bold', maxScale: 1 },
   figureLarge: { size: 24, lineHeight: 30, font: 'bold', maxScale: 1 },
   quote: { size: 17, lineHeight: 24, font: 'serif', maxScale: 2 },
   quoteLarge: { size: 22, lineHeight: 32, font: 'serif', maxScale: 1.6 },

@@ -46,7 +46,8 @@ export function PlanRoleCards({ week }: { week: Week }): ReactElement {
           {roleGoals.length === 0 && (
             <View className="pb-2.5 pt-1">
               <Notice
-                tone={isPast ? 'neutral' : 'warning'}
+                // The warning is about imbalance, so a week that is not planned at all stays calm.
+                tone={isPast || goals.length === 0 ? 'neutral' : 'warning'}
                 icon={isPast ? 'info' : 'tip'}
                 message={translate(isPast ? 'plan.noGoalsPast' : 'plan.noGoalsWarning')}
               />

@@ -21,7 +21,7 @@ export function RoleCard({ role, onAddGoal, children }: RoleCardProps): ReactEle
   return (
     <Card testID={`role-card-${role.id}`} className={onAddGoal ? 'py-1.5' : 'pb-1.5 pt-3.5'}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className={clsx('max-w-full flex-row items-center gap-2.5', onAddGoal && 'py-2')}>
+        <View className={clsx('grow basis-40 flex-row items-center gap-2.5', onAddGoal && 'py-2')}>
           <RoleTile role={role} size={28} />
           <Text role="heading" font="semibold" className="shrink">
             {role.name}

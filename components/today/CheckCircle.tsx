@@ -10,9 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { getGlyphColor, getTintColor } from '@/constants/colorUtils';
+import { getTintColor } from '@/constants/colorUtils';
 import { FADE_TIMING } from '@/constants/motion';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
+import { useTheme } from '@/providers/ThemeProvider';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const CIRCLE_SIZE = 44;
@@ -28,6 +29,7 @@ interface CheckCircleProps {
 
 /** The circle fills with a spring and the check draws, or both fade under reduce-motion. */
 export function CheckCircle({ color, isChecked, isPressed }: CheckCircleProps): ReactElement {
+  const { colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const progress = useSharedValue(isChecked ? 1 : 0);
 
@@ -59,7 +61,8 @@ export function CheckCircle({ color, isChecked, isPressed }: CheckCircleProps): 
           <AnimatedPath
             d={CHECK_PATH}
             fill="none"
-            stroke={getGlyphColor(color)}
+            // Every role shade has a contrast of at least 3 with this token, enough for a graphic.
+            stroke={colors.onPrimary}
             strokeWidth={3.2}
             strokeLinecap="round"
             strokeLinejoin="round"

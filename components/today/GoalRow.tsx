@@ -14,6 +14,9 @@ import { useRoleColor } from '@/hooks/useRoleColor';
 import { formatFraction } from '@/i18n/formatters';
 import { translate } from '@/i18n/translate';
 
+const MIN_SEGMENT_PITCH = 6;
+const MAX_SEGMENT_PITCH = 18;
+
 function StatusBadge({ status }: { status: GoalDayStatus }): ReactElement | null {
   if (status.isComplete) {
     return <Badge tone="success" icon="check" label={translate('goals.outcomes.done')} />;
@@ -41,9 +44,16 @@ export function GoalRow({ goal, role, week }: GoalRowProps): ReactElement {
       <View className="flex-1 gap-0.5">
         <Text variant="label">{goal.title}</Text>
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="flex-row gap-[3px]">
+          {/* The segments shrink before the badge wraps, so a check-off keeps the row's height. */}
+          <View
+            className="grow flex-row gap-[3px]"
+            style={{
+              flexBasis: goal.targetCount * MIN_SEGMENT_PITCH,
+              maxWidth: goal.targetCount * MAX_SEGMENT_PITCH,
+            }}
+          >
             {range(goal.targetCount).map((index) => (
-              <View key={index} className="w-[15px]">
+              <View key={index} className="flex-1">
                 <ProgressBar color={color} percentage={index < status.completedCount ? 100 : 0} />
               </View>
             ))}

@@ -28,10 +28,10 @@ export function PillButton({
   const { colors } = useTheme();
   const { text, soft } = TONES[tone];
   return (
-    <Touchable aria-label={label} className="max-w-full justify-center" {...touchableProps}>
+    <Touchable aria-label={label} className="max-w-full justify-center py-1" {...touchableProps}>
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full',
+          'min-h-9 flex-row items-center gap-1.5 rounded-[18px]',
           !isPlain && 'px-3.5 py-1',
         )}
         style={!isPlain && { backgroundColor: colors[soft] }}

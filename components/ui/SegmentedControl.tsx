@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(segment.value)}
           >
             <View
-              className="grow items-center justify-center rounded-[11px] px-1.5 py-1"
+              className="grow items-center justify-center rounded-[11px] p-1"
               style={isSelected && { backgroundColor: fill }}
             >
               <Text font="semibold" color={isSelected ? 'onPrimary' : 'muted'} isNumeric>

@@ -29,7 +29,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={token.maxScale}
-      className={clsx(`text-${variant}`, variant === 'display' && 'tracking-[-0.6px]', className)}
+      className={clsx(
+        `text-${variant} min-w-0`,
+        variant === 'display' && 'tracking-[-0.6px]',
+        className,
+      )}
       style={[
         { color: colors[color], fontFamily: FONT_FAMILIES[font ?? token.font] },
         isNumeric && { fontVariant: ['tabular-nums'] },

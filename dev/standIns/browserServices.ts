@@ -32,11 +32,22 @@ function installSheetInputShims(): void {
   Object.assign(State, { currentlyFocusedInput: () => State.currentlyFocusedField() });
 }
 
+/** A browser scrolls a clipping view to reveal a focused element, which a phone never does. */
+function preventClippedViewScrolling(): void {
+  function resetScroll({ target }: Event): void {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      Object.assign(target, { scrollTop: 0, scrollLeft: 0 });
+    }
+  }
+  document.addEventListener('scroll', resetScroll, { capture: true });
+}
+
 /** The document and the snapshots both live in `store`, so wrapping it isolates them together. */
 export function createBrowserServices(
   store: KeyValueStore = createIndexedDbKeyValueStore(),
 ): BrowserServices {
   installSheetInputShims();
+  preventClippedViewScrolling();
   return {
     storage: createDocumentStorage(store),
     reminderScheduler: createInMemoryReminderScheduler(),

@@ -9,6 +9,8 @@ export const plan = {
   copiedBadge: 'Copied',
   dayLabel: '%{title}, %{date}',
   plannedDayLabel: '%{title}, %{date}, planned',
+  showMore: 'Show more',
+  showLess: 'Show less',
   intendedChange: 'You wanted to change',
   repeat: {
     title: 'Start from your last plan',
