@@ -38,12 +38,13 @@ export function addCompletion(
   { goalId, date }: CompletionKey,
   context: CommandContext,
 ): AppDocument {
-  const week = getWeekOfRecord(document.profile, requireGoal(document, goalId));
+  const goal = requireGoal(document, goalId);
+  const week = getWeekOfRecord(document.profile, goal);
   if (date > context.today) throw new RuleViolation('futureDate', { date });
   if (!isDateInWeek(date, week)) throw new RuleViolation('dateOutsideWeek', { date });
   assertDateEditable(document, week, date, context.today);
 
-  const dates = getCompletionDates(document, goalId);
+  const dates = getCompletionDates(document, goal);
   if (dates.includes(date)) return document;
   if (dates.length >= MAX_COMPLETIONS_PER_GOAL) throw new RuleViolation('completionLimit');
 

@@ -22,7 +22,7 @@ export function getGoalDayStatus(
 ): GoalDayStatus {
   const completedCount = countCompletions(document, goal);
   const isComplete = isGoalComplete(document, goal);
-  const isChecked = getCompletionDates(document, goal.id).includes(today);
+  const isChecked = getCompletionDates(document, goal).includes(today);
   const remainingDayCount = countDaysBetween(today, week.endDate) + 1;
   const isPlannedWeekday = goal.plannedDays?.includes(getWeekday(today)) ?? false;
   return {

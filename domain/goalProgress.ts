@@ -12,7 +12,7 @@ export interface ProgressSummary {
 }
 
 export function countCompletions(document: AppDocument, goal: Goal): number {
-  return getCompletionDates(document, goal.id).length;
+  return getCompletionDates(document, goal).length;
 }
 
 export function isGoalComplete(document: AppDocument, goal: Goal): boolean {

@@ -64,7 +64,7 @@ export function buildHeatmap(document: AppDocument, today: LocalDate): Heatmap {
 
   const countsByDate = new Map<LocalDate, number>();
   getCandidateGoals(document, startDate, today)
-    .flatMap((goal) => getCompletionDates(document, goal.id))
+    .flatMap((goal) => getCompletionDates(document, goal))
     .forEach((date) => countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1));
 
   const cells = range(todayOffset + 1).map((offset): HeatmapCell => {
@@ -86,7 +86,7 @@ export function getGoalsCompletedOn(
   date: LocalDate,
 ): { goal: Goal; role: Role }[] {
   const goals = getCandidateGoals(document, date, date).filter((goal) =>
-    getCompletionDates(document, goal.id).includes(date),
+    getCompletionDates(document, goal).includes(date),
   );
   return groupGoalsByRole(getSortedRoles(document), goals).flatMap(({ role, roleGoals }) =>
     roleGoals.map((goal) => ({ goal, role })),

@@ -1,32 +1,43 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import { memoizeByReference, sortByCreation } from '@/domain/collections';
-import type { LocalDate } from '@/domain/dates';
+import { addCalendarDays, type LocalDate } from '@/domain/dates';
 import { RuleViolation } from '@/domain/ruleViolation';
 import type { AppDocument, Completion, Goal, Review, Role } from '@/domain/schemas';
 import { getWeekIndex } from '@/domain/weeks';
 
 // Each index is built once for each version of its collection, and returns stable references.
 
-interface CompletionIndex {
-  datesByGoalId: Map<string, LocalDate[]>;
-  activeDates: Set<LocalDate>;
-}
-
 const NO_DATES: LocalDate[] = [];
+/** Covers Today and the 26 weeks of Progress. Any value gives the same results. */
+const RECENT_DAY_COUNT = 210;
 
-const indexCompletions = memoizeByReference((completions: Completion[]): CompletionIndex => {
+function groupDatesByGoalId(completions: Completion[]): Map<string, LocalDate[]> {
   const datesByGoalId = new Map<string, LocalDate[]>();
-  const activeDates = new Set<LocalDate>();
   completions.forEach(({ goalId, date }) => {
     const dates = datesByGoalId.get(goalId);
     if (dates) dates.push(date);
     else datesByGoalId.set(goalId, [date]);
-    activeDates.add(date);
   });
-  return { datesByGoalId, activeDates };
+  return datesByGoalId;
+}
+
+/** Launch and check-off need only recent goals, so the whole history is indexed on demand. */
+const indexCompletionsByGoal = memoizeByReference((completions: Completion[]) => {
+  const lastDate = completions.at(-1)?.date;
+  const cutoffDate = lastDate ? addCalendarDays(lastDate, -RECENT_DAY_COUNT) : '';
+  const recentIndex = groupDatesByGoalId(completions.filter(({ date }) => date >= cutoffDate));
+  const getFullIndex = once(() => groupDatesByGoalId(completions));
+  // A completion is dated at most 1 day before its goal's `weekStartDate`.
+  return (goal: Goal): LocalDate[] =>
+    (goal.weekStartDate > cutoffDate ? recentIndex : getFullIndex()).get(goal.id) ?? NO_DATES;
 });
+
+const collectDates = memoizeByReference(
+  (completions: Completion[]) => new Set(completions.map(({ date }) => date)),
+);
 
 const indexGoalsByWeek = memoizeByReference((goals: Goal[]) => {
   const goalsByStartDate = groupBy(goals, (goal) => goal.weekStartDate);
@@ -48,13 +59,13 @@ const sortRoles = memoizeByReference((roles: Role[]) => {
   return { all, active: all.filter((role) => !role.archived) };
 });
 
-export function getCompletionDates(document: AppDocument, goalId: string): LocalDate[] {
-  return indexCompletions(document.completions).datesByGoalId.get(goalId) ?? NO_DATES;
+export function getCompletionDates(document: AppDocument, goal: Goal): LocalDate[] {
+  return indexCompletionsByGoal(document.completions)(goal);
 }
 
 /** Returns every date with at least one completion. */
 export function getActiveDates(document: AppDocument): ReadonlySet<LocalDate> {
-  return indexCompletions(document.completions).activeDates;
+  return collectDates(document.completions);
 }
 
 /** Returns the goals of one week in creation order, including those of archived roles. */

@@ -26,7 +26,7 @@ export function GoalDays({ goal, role, week, isReadOnly = false }: GoalDaysProps
   const { formatDate } = useFormatters();
   const { addCompletion, removeCompletion } = useActions();
   const { haptics } = useServices();
-  const completedDates = useAppState((state) => getCompletionDates(state.document, goal.id));
+  const completedDates = useAppState((state) => getCompletionDates(state.document, goal));
   // An imported completion can lie a day outside the week. It counts, so it is shown too.
   const dates = union(getWeekDates(week), completedDates).sort();
 

@@ -16,7 +16,7 @@ export function addEarnedMilestones(document: AppDocument, today: LocalDate): Ap
   const activeDates = [...getActiveDates(document)];
   const dayNumbers = activeDates.map(toDayNumber);
   const goalDates = document.goals
-    .flatMap((goal) => getCompletionDates(document, goal.id)[goal.targetCount - 1] ?? [])
+    .flatMap((goal) => getCompletionDates(document, goal)[goal.targetCount - 1] ?? [])
     .sort();
   const reviewedWeekIndexes = document.reviews.map((review) => getWeekIndex(review.weekStartDate));
   const streakWeekIndexes = document.reviews

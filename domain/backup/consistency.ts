@@ -100,7 +100,7 @@ function assertCompletions(document: AppDocument): void {
     document,
     'goals',
     'tooManyCompletions',
-    (goal) => getCompletionDates(document, goal.id).length > MAX_COMPLETIONS_PER_GOAL,
+    (goal) => getCompletionDates(document, goal).length > MAX_COMPLETIONS_PER_GOAL,
   );
 }
 

@@ -29,7 +29,7 @@ function getWeekContent(document, review) {
     week,
     goals,
     review: document.reviews.find(({ id }) => id === review.id),
-    dates: goals.map((goal) => getCompletionDates(document, goal.id)),
+    dates: goals.map((goal) => getCompletionDates(document, goal)),
   };
 }
 

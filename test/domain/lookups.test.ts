@@ -1,3 +1,4 @@
+import { addCalendarDays, getWeekday, MONDAY } from '@/domain/dates';
 import {
   findReview,
   getActiveWeekGoals,
@@ -7,6 +8,7 @@ import {
 } from '@/domain/lookups';
 import {
   buildCompletions,
+  buildDates,
   buildDocument,
   buildDocumentWithGoals,
   buildReview,
@@ -55,10 +57,23 @@ it('getCompletionDates reads each version of the completions', () => {
   const before = buildDocumentWithGoals([{}]);
   const [goal] = before.goals;
   const after = { ...before, completions: buildCompletions(goal, [TODAY]) };
-  expect([before, after].map((document) => getCompletionDates(document, goal.id))).toEqual([
+  expect([before, after].map((document) => getCompletionDates(document, goal))).toEqual([
     [],
     [TODAY],
   ]);
+});
+
+it('getCompletionDates finds every completion, however long before the last one it is', () => {
+  const weekStartDates = buildDates('2025-12-28', 380).filter((date) => getWeekday(date) <= MONDAY);
+  const entries = weekStartDates.map((weekStartDate) => ({
+    weekStartDate,
+    dates: [addCalendarDays(weekStartDate, -1), addCalendarDays(weekStartDate, 7)],
+  }));
+  const document = buildDocumentWithGoals(entries);
+
+  const dates = document.goals.map((goal) => getCompletionDates(document, goal));
+
+  expect(dates).toEqual(entries.map((entry) => entry.dates));
 });
 
 it('findReview finds a review saved under the other week start', () => {

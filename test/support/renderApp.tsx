@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '@/providers/AppProviders';
 import { createDocumentStorage } from '@/services/storage/chunkedDocumentStorage';
@@ -14,10 +15,14 @@ export async function advanceTime(milliseconds = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-async function launchApp(services, url) {
+async function launchApp(services, url, onRender = () => {}) {
   const router = renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        <AppProviders services={services}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   await advanceTime();
 
@@ -41,10 +46,11 @@ export async function renderApp({
   now = `${TODAY}T10:00`,
   url = '/',
   services = createFakeServices(),
+  onRender,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   if (document) await createDocumentStorage(services.keyValueStore).save(document);
-  return launchApp(services, url);
+  return launchApp(services, url, onRender);
 }
 
 export async function press(element) {

@@ -71,7 +71,7 @@ describe.each(getWeekDates(getWeekAt({ weekStart: 'mon' }, WEEK_INDEX)))('on %s'
   it('six-months has checked and unchecked goals today', () => {
     const document = loadScenario('six-months');
     const checks = getWeekGoals(document, WEEK_INDEX).map((goal) =>
-      getCompletionDates(document, goal.id).includes(today),
+      getCompletionDates(document, goal).includes(today),
     );
     expect(new Set(checks)).toEqual(new Set([true, false]));
   });
