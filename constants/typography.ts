@@ -21,6 +21,8 @@ export const TYPE_SCALE = {
   title: { size: 22, lineHeight: 28, font: 'bold', maxScale: 1.6 },
   heading: { size: 17, lineHeight: 22, font: 'semibold', maxScale: 2 },
   label: { size: 16, lineHeight: 22, font: 'medium', maxScale: 2 },
+  /** Uses the font's own line height: iOS does not center an input's text in a taller line. */
+  input: { size: 16, lineHeight: 20, font: 'regular', maxScale: 2 },
   body: { size: 15, lineHeight: 21, font: 'regular', maxScale: 2 },
   caption: { size: 13, lineHeight: 18, font: 'medium', maxScale: 2 },
   micro: { size: 11, lineHeight: 14, font: 'medium', maxScale: 1.25 },

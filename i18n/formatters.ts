@@ -58,15 +58,16 @@ export const getFormatters = memoizeByReference(
       const { startDate, endDate } = week;
       const isCurrentYear = [startDate, endDate].some((date) => date.startsWith(today.slice(0, 4)));
       const shortStyle = isCurrentYear ? 'dayMonthShort' : 'fullShort';
-      if (formatDate(startDate, 'monthShort') !== formatDate(endDate, 'monthShort')) {
+      const style = isCurrentYear && length === 'long' ? 'dayMonth' : shortStyle;
+      const getParts = (date: LocalDate): Intl.DateTimeFormatPart[] =>
+        getDateFormat(style).formatToParts(toInstant(date));
+      // Hermes on iOS reports no day part for some locales, such as Japanese and Hungarian.
+      const startDay = getParts(startDate).find(({ type }) => type === 'day')?.value;
+      const isSameMonth = formatDate(startDate, 'monthShort') === formatDate(endDate, 'monthShort');
+      if (!isSameMonth || startDay === undefined) {
         return `${formatDate(startDate, 'dayMonthShort')} – ${formatDate(endDate, shortStyle)}`;
       }
-      const style = isCurrentYear && length === 'long' ? 'dayMonth' : shortStyle;
-      const startDay = getDateFormat(style)
-        .formatToParts(toInstant(startDate))
-        .find(({ type }) => type === 'day')?.value;
-      return getDateFormat(style)
-        .formatToParts(toInstant(endDate))
+      return getParts(endDate)
         .map(({ type, value }) => (type === 'day' ? `${startDay} – ${value}` : value))
         .join('');
     }

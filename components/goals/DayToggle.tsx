@@ -39,16 +39,19 @@ export function DayToggle({
       className="flex-1 items-center gap-1 px-px pt-1"
       {...touchableProps}
     >
-      <View
-        className="aspect-square w-full max-w-9 items-center justify-center rounded-full border-2"
-        style={{
-          backgroundColor: isChecked ? color : uncheckedBackground,
-          borderColor: isToday ? color : 'transparent',
-        }}
-      >
-        <Text variant="glyph" style={{ color: isChecked ? getGlyphColor(color) : uncheckedText }}>
-          {letter}
-        </Text>
+      {/* Yoga applies `aspect-square` before `max-w-*`, so the limit needs its own view. */}
+      <View className="w-full max-w-9">
+        <View
+          className="aspect-square w-full items-center justify-center rounded-full border-2"
+          style={{
+            backgroundColor: isChecked ? color : uncheckedBackground,
+            borderColor: isToday ? color : 'transparent',
+          }}
+        >
+          <Text variant="glyph" style={{ color: isChecked ? getGlyphColor(color) : uncheckedText }}>
+            {letter}
+          </Text>
+        </View>
       </View>
       <View className="h-1 w-3 rounded-full" style={isPlanned && { backgroundColor: color }} />
     </Touchable>

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { GoalRoleField } from '@/components/goals/GoalRoleField';
 import { GoalScheduleFields } from '@/components/goals/GoalScheduleFields';
@@ -33,7 +32,7 @@ export function GoalSheet({ goal, otherGoals, onSave, onDelete }: GoalSheetProps
     unknown,
     GoalInput
   >({
-    resolver: zodResolver(goalInputSchema),
+    resolver: standardSchemaResolver(goalInputSchema),
     defaultValues: {
       roleId: goal.roleId,
       title: goal.title ?? '',
@@ -68,8 +67,21 @@ export function GoalSheet({ goal, otherGoals, onSave, onDelete }: GoalSheetProps
     if ((await write).ok) sheet.close();
   }
 
+  const saveButton = (
+    <Button
+      testID="goal-save"
+      label={translate(isNew ? 'goals.add' : 'goals.save')}
+      disabled={isAtLimit}
+      onPress={() => handleSubmit((input) => closeOnSuccess(onSave(input)))()}
+    />
+  );
+
   return (
-    <Sheet controller={sheet} title={translate(isNew ? 'goals.newTitle' : 'goals.editTitle')}>
+    <Sheet
+      controller={sheet}
+      title={translate(isNew ? 'goals.newTitle' : 'goals.editTitle')}
+      footer={saveButton}
+    >
       <TextField
         control={control}
         name="title"
@@ -102,21 +114,13 @@ export function GoalSheet({ goal, otherGoals, onSave, onDelete }: GoalSheetProps
         placeholder={translate('goals.notePlaceholder')}
         maxLength={MAX_GOAL_NOTE_LENGTH}
       />
-      <View className="gap-1">
+      {onDelete && (
         <Button
-          testID="goal-save"
-          label={translate(isNew ? 'goals.add' : 'goals.save')}
-          disabled={isAtLimit}
-          onPress={() => handleSubmit((input) => closeOnSuccess(onSave(input)))()}
+          variant="dangerGhost"
+          label={translate('goals.delete')}
+          onPress={() => closeOnSuccess(onDelete())}
         />
-        {onDelete && (
-          <Button
-            variant="dangerGhost"
-            label={translate('goals.delete')}
-            onPress={() => closeOnSuccess(onDelete())}
-          />
-        )}
-      </View>
+      )}
     </Sheet>
   );
 }

@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { translate } from '@/i18n/translate';
+
+// iOS has no trait for the tab role, so VoiceOver would not announce a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { route: 'index', name: 'today', testID: 'tab-today', icon: 'sun', activeIcon: 'sun' },
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={tab.route}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               testID={tab.testID}
               className="flex-1 items-center gap-0.5 py-2"

@@ -7,6 +7,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -28,6 +29,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const headingRef = useScreenReaderFocus();
   useBackButton(onDismiss);
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -56,7 +58,7 @@ export function Dialog({
             className="w-full max-w-[360px] self-center rounded-sheet border border-border bg-surface p-6 pb-5"
           >
             {illustration}
-            <Text role="heading" variant="title" className="text-center">
+            <Text ref={headingRef} role="heading" variant="title" className="text-center">
               {title}
             </Text>
             {message !== undefined && (

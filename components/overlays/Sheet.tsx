@@ -8,6 +8,7 @@ import {
   type ReactNode,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -18,6 +19,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetFooter, SheetFooterContext } from '@/components/overlays/SheetFooter';
+import { useFocusedInputScroll } from '@/components/overlays/useFocusedInputScroll';
 import { SHEET_CLOSE_DURATION_MS, type SheetController } from '@/components/overlays/useSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +28,7 @@ import { FADE_TIMING } from '@/constants/motion';
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { translate } from '@/i18n/translate';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 
@@ -45,15 +49,20 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** Replaces the default title row and its close button. */
   header?: ReactNode;
+  /** A form's main button, which stays visible above the keyboard. */
+  footer?: ReactNode;
 }
 
 /** A scrolling bottom sheet that fits its content and stays above the keyboard. */
-export function Sheet({ controller, title, header, children }: SheetProps): ReactElement {
+export function Sheet({ controller, title, header, footer, children }: SheetProps): ReactElement {
   const { isDirty, isClosing, close, requestClose } = controller;
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
   const sheetRef = useRef<BottomSheet>(null);
+  const headingRef = useScreenReaderFocus();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef, scrollHandlers } = useFocusedInputScroll(footerHeight);
   const opacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const sheetStyle = useAnimatedStyle(() => ({ opacity: isMotionReduced ? opacity.get() : 1 }));
@@ -67,6 +76,16 @@ export function Sheet({ controller, title, header, children }: SheetProps): Reac
     }
   }, [isClosing, isMotionReduced, opacity]);
 
+  const footerContent = (
+    <View
+      className="bg-surface px-5 pt-3"
+      style={{ paddingBottom: bottom + 12 }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
   return (
     <View
       role="dialog"
@@ -79,41 +98,53 @@ export function Sheet({ controller, title, header, children }: SheetProps): Reac
         <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim" onPress={requestClose} />
       </Animated.View>
       <Animated.View style={[styles.layer, sheetStyle]}>
-        <BottomSheet
-          ref={sheetRef}
-          // The default groups the whole sheet into one screen-reader element.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          topInset={top + TOP_CLEARANCE}
-          // A swipe cannot ask before it discards, so it only closes an unchanged sheet.
-          enablePanDownToClose={!isDirty}
-          keyboardBlurBehavior="restore"
-          overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
-          handleComponent={SheetHandle}
-          backgroundComponent={SheetBackground}
-          style={{ marginHorizontal: Math.max(width - MAX_CONTENT_WIDTH, 0) / 2 }}
-          onClose={close}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-5" style={{ paddingBottom: bottom + 16 }}>
-              {header ?? (
-                <View className="-mb-2 -mr-2.5 flex-row items-center justify-between gap-2">
-                  <Text role="heading" variant="title" className="shrink">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    variant="plain"
-                    label={translate('common.close')}
-                    onPress={requestClose}
-                  />
-                </View>
-              )}
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <SheetFooterContext value={footerContent}>
+          <BottomSheet
+            ref={sheetRef}
+            // The default groups the whole sheet into one screen-reader element.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            topInset={top + TOP_CLEARANCE}
+            // A swipe cannot ask before it discards, so it only closes an unchanged sheet.
+            enablePanDownToClose={!isDirty}
+            keyboardBlurBehavior="restore"
+            overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
+            handleComponent={SheetHandle}
+            footerComponent={footer ? SheetFooter : undefined}
+            backgroundComponent={SheetBackground}
+            style={{ marginHorizontal: Math.max(width - MAX_CONTENT_WIDTH, 0) / 2 }}
+            onClose={close}
+          >
+            <BottomSheetScrollView
+              ref={scrollRef}
+              {...scrollHandlers}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View
+                ref={contentRef}
+                collapsable={false}
+                className="gap-4 px-5"
+                style={{ paddingBottom: footer ? footerHeight + 4 : bottom + 16 }}
+              >
+                {header ?? (
+                  <View className="-mb-2 -mr-2.5 flex-row items-center justify-between gap-2">
+                    <Text ref={headingRef} role="heading" variant="title" className="shrink">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      variant="plain"
+                      label={translate('common.close')}
+                      onPress={requestClose}
+                    />
+                  </View>
+                )}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetFooterContext>
       </Animated.View>
       {/* Blocks a second tap on Save while the sheet slides out. */}
       {isClosing && <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" />}

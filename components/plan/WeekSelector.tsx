@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PillButton } from '@/components/ui/PillButton';
@@ -29,6 +29,11 @@ export function WeekSelector({ week, onSelect }: WeekSelectorProps): ReactElemen
   const percentage = useAppState((state) => summarizeWeek(state.document, week.index).percentage);
   const offset = week.index - currentIndex;
 
+  function selectWeek(weekIndex: number): void {
+    onSelect(weekIndex);
+    AccessibilityInfo.announceForAccessibility(formatWeekOffset(weekIndex - currentIndex));
+  }
+
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -36,9 +41,9 @@ export function WeekSelector({ week, onSelect }: WeekSelectorProps): ReactElemen
           testID="week-previous"
           icon="chevronLeft"
           label={translate('plan.previousWeek')}
-          onPress={() => onSelect(week.index - 1)}
+          onPress={() => selectWeek(week.index - 1)}
         />
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible className="flex-1">
           <Text variant="heading" className="text-center">
             {formatWeekOffset(offset)}
           </Text>
@@ -53,7 +58,7 @@ export function WeekSelector({ week, onSelect }: WeekSelectorProps): ReactElemen
           testID="week-next"
           icon="chevronRight"
           label={translate('plan.nextWeek')}
-          onPress={() => onSelect(week.index + 1)}
+          onPress={() => selectWeek(week.index + 1)}
         />
       </View>
       {offset !== 0 && (
@@ -62,7 +67,7 @@ export function WeekSelector({ week, onSelect }: WeekSelectorProps): ReactElemen
             isPlain
             icon="calendar"
             label={translate('plan.backToThisWeek')}
-            onPress={() => onSelect(currentIndex)}
+            onPress={() => selectWeek(currentIndex)}
           />
         </View>
       )}

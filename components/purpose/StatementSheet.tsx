@@ -22,12 +22,17 @@ export function StatementSheet(): ReactElement {
   }
 
   return (
-    <Sheet controller={sheet} title={translate('purpose.sheet.title')}>
+    <Sheet
+      controller={sheet}
+      title={translate('purpose.sheet.title')}
+      footer={
+        <Button testID="statement-save" label={translate('common.save')} onPress={saveAndClose} />
+      }
+    >
       <StatementField form={form} hasStarters={isFirstStatement} />
       {!isFirstStatement && (
         <Notice tone="primary" icon="history" message={translate('purpose.sheet.versionHint')} />
       )}
-      <Button testID="statement-save" label={translate('common.save')} onPress={saveAndClose} />
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/useSheet';
@@ -25,7 +24,7 @@ export function RoleSheet({ role, initialColor }: RoleSheetProps): ReactElement 
   const document = useDocument();
   const { addRole, updateRole } = useActions();
   const { control, handleSubmit, setError } = useForm<RoleFormValues, unknown, RoleInput>({
-    resolver: zodResolver(roleInputSchema),
+    resolver: standardSchemaResolver(roleInputSchema),
     defaultValues: {
       name: role?.name ?? '',
       color: initialColor,
@@ -51,10 +50,19 @@ export function RoleSheet({ role, initialColor }: RoleSheetProps): ReactElement 
     if (result.ok) sheet.close();
   }
 
+  const saveButton = (
+    <Button
+      testID="role-save"
+      label={translate(role ? 'roles.sheet.save' : 'roles.add')}
+      onPress={() => handleSubmit(saveRole)()}
+    />
+  );
+
   return (
     <Sheet
       controller={sheet}
       title={translate(role ? 'roles.sheet.editTitle' : 'roles.sheet.newTitle')}
+      footer={saveButton}
     >
       <TextField
         control={control}
@@ -73,16 +81,9 @@ export function RoleSheet({ role, initialColor }: RoleSheetProps): ReactElement 
       />
       <RoleColorField control={control} initialColor={initialColor} />
       <RoleIconField control={control} />
-      <View className="gap-1">
-        <Button
-          testID="role-save"
-          label={translate(role ? 'roles.sheet.save' : 'roles.add')}
-          onPress={() => handleSubmit(saveRole)()}
-        />
-        {role && document.profile.onboardingDone && (
-          <RoleSheetActions initialRole={role} sheet={sheet} />
-        )}
-      </View>
+      {role && document.profile.onboardingDone && (
+        <RoleSheetActions initialRole={role} sheet={sheet} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 import { type ReactElement, useState } from 'react';
-import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { CheckBurst } from '@/components/today/CheckBurst';
@@ -40,11 +40,6 @@ export function CheckButton({
     .runOnJS(true)
     .onStart(() => void undoToday());
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'undo') void undoToday();
-    else handleTap();
-  }
-
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <View collapsable={false}>
@@ -60,11 +55,10 @@ export function CheckButton({
             completedCount,
             targetCount: goal.targetCount,
           })}
-          accessibilityActions={[
-            { name: 'activate' },
-            ...(isChecked ? [{ name: 'undo', label: translate('today.undoAction') }] : []),
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
+          accessibilityActions={
+            isChecked ? [{ name: 'undo', label: translate('today.undoAction') }] : []
+          }
+          onAccessibilityAction={undoToday}
           onPressIn={() => setIsPressed(true)}
           onPressOut={() => setIsPressed(false)}
           onPress={handleTap}

@@ -20,17 +20,20 @@ function DayMarker({ date, isActive }: { date: LocalDate; isActive: boolean }): 
   const isToday = date === useToday();
   return (
     <View className="flex-1 items-center gap-0.5">
-      <View
-        className={clsx(
-          'aspect-square w-full max-w-[34px] rounded-full border-[1.5px] p-0.5',
-          isToday ? 'border-onGradient' : 'border-transparent',
-        )}
-      >
+      {/* Yoga applies `aspect-square` before `max-w-*`, so the limit needs its own view. */}
+      <View className="w-full max-w-[34px]">
         <View
-          className="flex-1 items-center justify-center rounded-full"
-          style={{ backgroundColor: getTintColor(colors.onGradient, isActive ? 1 : 0.18) }}
+          className={clsx(
+            'aspect-square w-full rounded-full border-[1.5px] p-0.5',
+            isToday ? 'border-onGradient' : 'border-transparent',
+          )}
         >
-          {isActive && <Icon name="checkBold" size={14} color="gradientEnd" />}
+          <View
+            className="flex-1 items-center justify-center rounded-full"
+            style={{ backgroundColor: getTintColor(colors.onGradient, isActive ? 1 : 0.18) }}
+          >
+            {isActive && <Icon name="checkBold" size={14} color="gradientEnd" />}
+          </View>
         </View>
       </View>
       <Text variant="micro" color="onGradient" font={isToday ? 'bold' : 'medium'}>

@@ -12,14 +12,14 @@ const SheetTextInput = cssInterop(BottomSheetTextInput, { className: 'style' });
 export interface InputProps extends TextInputProps {
   'aria-label': string;
   ref?: (input: unknown) => void;
-  variant?: 'label' | 'quote';
+  variant?: 'input' | 'quote';
   isInvalid?: boolean;
   /** Set for an input on a card or dialog. An input in a sheet detects this itself. */
   isOnSurface?: boolean;
 }
 
 export function Input({
-  variant = 'label',
+  variant = 'input',
   isInvalid = false,
   isOnSurface = false,
   className,
@@ -54,7 +54,7 @@ export function Input({
       )}
       style={{
         color: colors.text,
-        fontFamily: FONT_FAMILIES[variant === 'quote' ? 'serif' : 'regular'],
+        fontFamily: FONT_FAMILIES[TYPE_SCALE[variant].font],
       }}
       {...inputProps}
     />

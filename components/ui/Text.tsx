@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
@@ -7,6 +7,7 @@ import { FONT_FAMILIES, type FontName, type TextVariant, TYPE_SCALE } from '@/co
 import { useTheme } from '@/providers/ThemeProvider';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorToken;
   /** Overrides the variant's weight. */

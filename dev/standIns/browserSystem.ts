@@ -34,6 +34,7 @@ export const browserSystem: System = {
     document.body.style.backgroundColor = backgroundColor;
   },
   hideSplashScreen: noop,
+  focusScreenReader: noop,
   subscribeToForeground(listener) {
     function reportVisibility(): void {
       listener(document.visibilityState === 'visible');

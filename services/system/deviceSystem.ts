@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, BackHandler } from 'react-native';
 
 import type { ThemePreference } from '@/domain/schemas';
 import type { RegionalSettings, System } from '@/services/system/system';
@@ -52,6 +52,7 @@ export function createDeviceSystem(): System {
     getRegionalSettings,
     applyTheme,
     hideSplashScreen: SplashScreen.hide,
+    focusScreenReader: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     subscribeToForeground,
     subscribeToBackButton,
   };

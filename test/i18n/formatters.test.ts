@@ -29,6 +29,13 @@ it.each([
   expect(labels).toEqual(expected);
 });
 
+it('names both dates of a week when the engine reports no day part', () => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValueOnce([]);
+  const week = getWeekOfDate({ weekStart: 'mon' }, '2027-01-13');
+
+  expect(createFormatters('ja-JP').formatWeekRange(week, '2027-01-13')).toBe('1月11日 – 1月17日');
+});
+
 it('names weekday 0 Sunday', () => {
   expect(createFormatters('en-GB').formatWeekday(0, 'weekday')).toBe('Sunday');
 });

@@ -84,6 +84,15 @@ it('asks before the back button discards typed text', async () => {
   expect(screen.getByLabelText(TITLE_LABEL)).toHaveDisplayValue('Read');
 });
 
+it('moves the screen reader’s focus to the sheet’s title', async () => {
+  const { services } = await openNewGoal();
+
+  await advanceTime();
+
+  const [element] = services.system.focusScreenReader.mock.lastCall;
+  expect(element.props.children).toBe('New goal');
+});
+
 it('opens empty again after being discarded', async () => {
   await openNewGoal();
   await enterText(TITLE_LABEL, 'Read');

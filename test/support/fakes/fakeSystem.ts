@@ -38,6 +38,7 @@ export function createFakeSystem() {
     getRegionalSettings: () => regionalSettings,
     applyTheme: jest.fn(),
     hideSplashScreen: jest.fn(),
+    focusScreenReader: jest.fn(),
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
