@@ -36,7 +36,7 @@ export class RuleViolation extends Error {
 }
 
 /** Returns `value` as normalized by `schema`, or throws the first issue as a `RuleViolation`. */
-export function parseRecord<Schema extends z.ZodType>(
+export function parseRecord<Schema extends z.ZodTypeAny>(
   schema: Schema,
   value: z.input<Schema>,
 ): z.output<Schema> {

@@ -2,10 +2,12 @@ import * as z from 'zod';
 
 import {
   colorSchema,
+  createIdRecordSchema,
   createOptionalSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
+  integerSchema,
   localDateSchema,
   localTimeSchema,
   timestampSchema,
@@ -28,7 +30,7 @@ export const SCHEMA_VERSION = 1;
 const weekStartSchema = z.enum(['mon', 'sun']);
 
 export const profileSchema = z.object({
-  onboardingStep: z.int().min(0).max(ONBOARDING_STEP_COUNT),
+  onboardingStep: integerSchema.min(0).max(ONBOARDING_STEP_COUNT),
   onboardingDone: z.boolean(),
   /** The latest choice. `weekStartChanges` holds what applied to earlier weeks. */
   weekStart: weekStartSchema,
@@ -60,7 +62,7 @@ export const roleInputSchema = z.object({
 export const roleSchema = z.object({
   id: idSchema,
   ...roleInputSchema.shape,
-  order: z.int(),
+  order: integerSchema,
   archived: z.boolean(),
   createdAt: timestampSchema,
 });
@@ -69,7 +71,7 @@ export const goalInputSchema = z.object({
   roleId: idSchema,
   title: createRequiredTextSchema(MAX_GOAL_TITLE_LENGTH),
   note: createOptionalSchema(createTextSchema(MAX_GOAL_NOTE_LENGTH)),
-  targetCount: z.int().min(1).max(MAX_COMPLETIONS_PER_GOAL),
+  targetCount: integerSchema.min(1).max(MAX_COMPLETIONS_PER_GOAL),
   plannedDays: createOptionalSchema(z.array(weekdaySchema)),
 });
 
@@ -100,18 +102,15 @@ export const reviewSchema = z.object({
   id: idSchema,
   weekStartDate: weekStartDateSchema,
   ...reflectionInputSchema.shape,
-  completionPct: z.int().min(0).max(100),
+  completionPct: integerSchema.min(0).max(100),
   completedAt: timestampSchema,
 });
 
 export const reviewDraftSchema = z.object({
   weekStartDate: weekStartDateSchema,
-  stepIndex: z
-    .int()
-    .min(0)
-    .max(REVIEW_STEP_COUNT - 1),
+  stepIndex: integerSchema.min(0).max(REVIEW_STEP_COUNT - 1),
   /** Explicit choices by goal id. */
-  outcomes: z.record(idSchema, reviewOutcomeSchema),
+  outcomes: createIdRecordSchema(reviewOutcomeSchema),
   // A draft keeps reflections as typed; the length limit applies when the review is saved.
   wentWell: z.string(),
   toChange: z.string(),

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -16,8 +15,6 @@ import { useAppState } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
 
 export default function RolesScreen(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const roles = useAppState((state) => getActiveRoles(state.document));
   const { openNewRole } = useRoleEditor();
 
@@ -27,23 +24,28 @@ export default function RolesScreen(): ReactElement {
         title={translate('roles.title')}
         actions={<IconButton icon="add" label={translate('roles.add')} onPress={openNewRole} />}
       />
-      <Animated.ScrollView
-        ref={scrollRef}
-        contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: bottom + 24 }}
-      >
-        <SectionHeader
-          title={translate('roles.active')}
-          detail={translate('roles.activeCount', {
-            roleCount: roles.length,
-            maxRoleCount: MAX_ACTIVE_ROLE_COUNT,
-          })}
-        />
-        <SortableRoleList roles={roles} scrollRef={scrollRef} />
-        <Text variant="caption" font="regular" color="muted" className="px-1">
-          {translate(roles.length > 1 ? 'roles.reorderHint' : 'roles.addHint')}
-        </Text>
-        <ArchivedRoleList />
-      </Animated.ScrollView>
+      <SortableRoleList
+        roles={roles}
+        header={
+          <View className="pb-3">
+            <SectionHeader
+              title={translate('roles.active')}
+              detail={translate('roles.activeCount', {
+                roleCount: roles.length,
+                maxRoleCount: MAX_ACTIVE_ROLE_COUNT,
+              })}
+            />
+          </View>
+        }
+        footer={
+          <View className="gap-3 pt-1">
+            <Text variant="caption" font="regular" color="muted" className="px-1">
+              {translate(roles.length > 1 ? 'roles.reorderHint' : 'roles.addHint')}
+            </Text>
+            <ArchivedRoleList />
+          </View>
+        }
+      />
     </Screen>
   );
 }

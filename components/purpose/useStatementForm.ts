@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type Control, useForm } from 'react-hook-form';
 
 import { type StatementInput, statementInputSchema } from '@/domain/schemas';
@@ -19,7 +19,7 @@ export function useStatementForm(): StatementForm {
   const actions = useActions();
   const statement = useAppState((state) => findCurrentStatement(state.document));
   const { control, getValues, handleSubmit, setFocus } = useForm<StatementInput>({
-    resolver: zodResolver(statementInputSchema),
+    resolver: standardSchemaResolver(statementInputSchema),
     values: { text: statement?.text ?? '' },
   });
 

@@ -1,8 +1,14 @@
-import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
-import type Animated from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { debounce } from 'es-toolkit/function/debounce';
+import { type ReactElement, startTransition, useOptimistic, useState } from 'react';
+import { AccessibilityInfo, Pressable } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, {
+  type ReorderableListDragEndEvent,
+  reorderItems,
+  useReorderableDrag,
+} from 'react-native-reorderable-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { openRoleDetail } from '@/components/layout/navigation';
 import { RoleRow } from '@/components/roles/RoleRow';
@@ -16,7 +22,9 @@ import { translate } from '@/i18n/translate';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
 import { useServices } from '@/providers/ServicesProvider';
 
-const DRAGGED_SCALE = 1.03;
+const PAN_ACTIVATION_OFFSET = 10;
+/** Longer than the list's drop animation of 200 ms. */
+const REORDER_TIMEOUT_MS = 400;
 
 interface SortableRoleCardProps {
   role: Role;
@@ -27,6 +35,7 @@ interface SortableRoleCardProps {
 function SortableRoleCard({ role, index, roleCount }: SortableRoleCardProps): ReactElement {
   const { openRole } = useRoleEditor();
   const { moveRole } = useActions();
+  const startDrag = useReorderableDrag();
   const roleName = role.name;
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: translate('roles.moveUp') }] : []),
@@ -42,7 +51,7 @@ function SortableRoleCard({ role, index, roleCount }: SortableRoleCardProps): Re
   }
 
   return (
-    <Card>
+    <Card className="mb-2">
       <RoleRow
         role={role}
         accessibilityHint={translate('roles.openHint')}
@@ -57,16 +66,18 @@ function SortableRoleCard({ role, index, roleCount }: SortableRoleCardProps): Re
           onPress={() => openRole(role)}
         />
         {roleCount > 1 && (
-          <View className="-mr-3">
-            <Sortable.Handle>
-              <View
-                testID={`role-drag-${role.id}`}
-                className="h-14 w-touch items-center justify-center"
-              >
-                <Icon name="drag" size={24} />
-              </View>
-            </Sortable.Handle>
-          </View>
+          <Pressable
+            testID={`role-drag-${role.id}`}
+            // Screen readers use the row's move actions.
+            accessible={false}
+            tabIndex={-1}
+            // Unlike onPressIn, this never starts a drag for a touch that has already ended.
+            onLongPress={startDrag}
+            delayLongPress={0}
+            className="-mr-3 h-14 w-touch items-center justify-center"
+          >
+            <Icon name="drag" size={24} />
+          </Pressable>
         )}
       </RoleRow>
     </Card>
@@ -75,43 +86,61 @@ function SortableRoleCard({ role, index, roleCount }: SortableRoleCardProps): Re
 
 interface SortableRoleListProps {
   roles: Role[];
-  /** The enclosing scroll view, which scrolls when a dragged card nears its edge. */
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  header: ReactElement;
+  footer: ReactElement;
 }
 
-export function SortableRoleList({ roles, scrollRef }: SortableRoleListProps): ReactElement {
+/** The screen's scroll view. It scrolls when a dragged card nears its edge. */
+export function SortableRoleList({ roles, header, footer }: SortableRoleListProps): ReactElement {
   const { moveRole } = useActions();
-  const { haptics } = useServices();
+  const { playSelection } = useServices().haptics;
+  const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
-  const [failedMoveCount, setFailedMoveCount] = useState(0);
+  // Holds the dropped order until the write settles, so a failed write restores the stored order.
+  const [displayedRoles, setDisplayedRoles] = useOptimistic(roles);
+  const [dropCount, setDropCount] = useState(0);
+  // Vertical only, which leaves horizontal movement to the iOS back swipe.
+  const panGesture = Gesture.Pan().activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]);
 
-  async function saveDroppedRole(roleId: string, toIndex: number): Promise<void> {
-    if (!(await moveRole({ roleId, toIndex })).ok) setFailedMoveCount((count) => count + 1);
+  // The list omits onReorder for a card released exactly on its target position. Every drop is
+  // therefore scheduled from onDragEnd, and onReorder only ends the wait.
+  const saveDrop = debounce(({ from, to }: ReorderableListDragEndEvent) => {
+    const role = displayedRoles[from];
+    if (!role || from === to) return;
+    setDropCount((count) => count + 1);
+    startTransition(async () => {
+      setDisplayedRoles(reorderItems(displayedRoles, from, to));
+      await moveRole({ roleId: role.id, toIndex: to });
+    });
+  }, REORDER_TIMEOUT_MS);
+
+  function playDragHaptic(): void {
+    'worklet';
+    scheduleOnRN(playSelection);
+  }
+
+  function scheduleDrop(event: ReorderableListDragEndEvent): void {
+    'worklet';
+    scheduleOnRN(saveDrop, event);
   }
 
   return (
-    <Sortable.Grid
-      // The grid keeps its dragged order until `data` changes, so a failed write remounts it.
-      key={failedMoveCount}
-      customHandle
-      data={roles}
-      keyExtractor={(role) => role.id}
+    <ReorderableList
+      data={displayedRoles}
+      // A cell keeps its drag translation until it remounts.
+      keyExtractor={(role) => `${role.id}-${dropCount}`}
       renderItem={({ item, index }) => (
-        <SortableRoleCard role={item} index={index} roleCount={roles.length} />
+        <SortableRoleCard role={item} index={index} roleCount={displayedRoles.length} />
       )}
-      rowGap={8}
-      overDrag="vertical"
-      scrollableRef={scrollRef}
-      dragActivationDelay={0}
-      activeItemScale={isMotionReduced ? 1 : DRAGGED_SCALE}
-      inactiveItemOpacity={1}
-      itemEntering={null}
-      itemExiting={null}
-      onDragStart={() => haptics.playSelection()}
-      onOrderChange={() => haptics.playSelection()}
-      onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (fromIndex !== toIndex) void saveDroppedRole(key, toIndex);
-      }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 24 }}
+      panGesture={panGesture}
+      cellAnimations={isMotionReduced ? { opacity: 1, transform: [] } : { opacity: 1 }}
+      onDragStart={playDragHaptic}
+      onIndexChange={playDragHaptic}
+      onDragEnd={scheduleDrop}
+      onReorder={() => saveDrop.flush()}
     />
   );
 }

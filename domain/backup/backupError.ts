@@ -76,36 +76,40 @@ export class BackupError extends Error {
 const CODES_BY_TYPE: Partial<Record<string, FieldErrorCode>> = {
   string: 'expectedText',
   number: 'expectedInteger',
-  int: 'expectedInteger',
+  integer: 'expectedInteger',
   boolean: 'expectedBoolean',
   array: 'expectedList',
   object: 'expectedObject',
-  record: 'expectedObject',
 };
 
-const CODES_BY_FORMAT: Partial<Record<string, FieldErrorCode>> = {
-  date: 'invalidDate',
-  datetime: 'invalidDateTime',
-  time: 'invalidTime',
-  guid: 'invalidId',
-  regex: 'invalidColor',
-};
+type IssueCause = [FieldErrorCode, BackupErrorValues?];
 
-function classifyIssue(issue: z.core.$ZodIssue): [FieldErrorCode, BackupErrorValues?] {
-  if (issue.input === undefined || issue.input === null) return ['missingField'];
+function classifyTypeIssue({ expected, received }: z.ZodInvalidTypeIssue): IssueCause {
+  if (received === 'undefined' || received === 'null') return ['missingField'];
+  // An enum reports its options as the expected type, in the form "'a' | 'b'".
+  if (expected.startsWith("'")) {
+    return ['invalidChoice', { choices: expected.slice(1, -1).split("' | '").join(', ') }];
+  }
+  return [CODES_BY_TYPE[expected] ?? 'invalidField'];
+}
+
+function classifyIssue(issue: z.ZodIssue): IssueCause {
   switch (issue.code) {
     case 'invalid_type':
-      return [CODES_BY_TYPE[issue.expected] ?? 'invalidField'];
-    case 'invalid_format':
-      return [CODES_BY_FORMAT[issue.format] ?? 'invalidField'];
-    case 'invalid_value':
-      return ['invalidChoice', { choices: issue.values.join(', ') }];
+      return classifyTypeIssue(issue);
+    case 'invalid_enum_value':
+      return ['invalidChoice', { choices: issue.options.join(', ') }];
+    case 'invalid_literal':
+      if (issue.received === undefined || issue.received === null) return ['missingField'];
+      return ['invalidChoice', { choices: String(issue.expected) }];
     case 'too_small':
       return ['numberTooSmall', { minimum: Number(issue.minimum) }];
     case 'too_big':
       return ['numberTooLarge', { maximum: Number(issue.maximum) }];
+    // The formats and refinements of the field schemas use a code as their message.
+    case 'invalid_string':
+      return [issue.message as FieldErrorCode];
     case 'custom':
-      // The refinements of the field schemas use a code as their message.
       return [issue.message as FieldErrorCode, issue.params];
     default:
       return ['invalidField'];
@@ -113,15 +117,15 @@ function classifyIssue(issue: z.core.$ZodIssue): [FieldErrorCode, BackupErrorVal
 }
 
 /** Returns `value` as normalized by `schema`, or throws the first issue as a `BackupError`. */
-export function parseBackupValue<Schema extends z.ZodType>(
+export function parseBackupValue<Schema extends z.ZodTypeAny>(
   schema: Schema,
   value: unknown,
   location?: RecordLocation,
 ): z.output<Schema> {
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
 
-  const [issue] = result.error.issues as [z.core.$ZodIssue];
+  const [issue] = result.error.issues as [z.ZodIssue];
   if (issue.path.length === 0) throw new BackupError('invalidRecord', {}, location);
   const [code, values] = classifyIssue(issue);
   throw new BackupError(code, { ...values, field: issue.path.join('.') }, location);

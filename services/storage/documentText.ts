@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import * as z from 'zod';
 
 import { memoizeByReference } from '@/domain/collections';
 import { type AppDocument, documentSchema, SCHEMA_VERSION } from '@/domain/schemas';
@@ -55,7 +56,7 @@ export function parseDocument(text: string): AppDocument {
     throw new Error(`Stored schemaVersion is ${value.schemaVersion}, expected ${SCHEMA_VERSION}`);
   }
   for (const name of FIELD_NAMES) {
-    const { type } = documentSchema.shape[name];
+    const type = documentSchema.shape[name] instanceof z.ZodArray ? 'array' : 'object';
     const hasExpectedType = type === 'array' ? Array.isArray : isPlainObject;
     if (!hasExpectedType(value[name])) throw new Error(`Stored field ${name} is not an ${type}`);
   }
