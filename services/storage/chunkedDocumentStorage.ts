@@ -111,10 +111,10 @@ export function createDocumentStorage(store: KeyValueStore): DocumentStorage {
       return null;
     }
     const manifest = parseManifest(storedText);
-    if (manifest === null) return parseDocument(storedText);
+    if (manifest === null) return parseDocument([storedText]);
 
     const chunks = await readChunks(store, manifest);
-    const document = parseDocument(chunks.map(({ text }) => text).join(''));
+    const document = parseDocument(chunks.map(({ text }) => text));
     committedChunks = chunks;
     return document;
   }

@@ -48,9 +48,24 @@ export function serializeDocument(document: AppDocument): string[] {
   ];
 }
 
-/** Checks the version and top-level shape only: the full schema costs 16 times the parse. */
-export function parseDocument(text: string): AppDocument {
-  const value: unknown = JSON.parse(text);
+/**
+ * Equals `JSON.parse` of the joined `texts`. The completions are most of the text and all ASCII,
+ * so they are joined apart: one wide character elsewhere would double their size in memory.
+ */
+function parseTexts(texts: string[]): unknown {
+  const index = texts.findIndex((text) => text.startsWith(',"completions":'));
+  if (index === -1) return JSON.parse(texts.join(''));
+
+  const [firstText = '', ...laterTexts] = texts.slice(index);
+  return {
+    ...JSON.parse([...texts.slice(0, index), '}'].join('')),
+    ...JSON.parse([firstText.replace(',', '{'), ...laterTexts].join('')),
+  };
+}
+
+/** Checks the version and top-level shape only: the full schema costs many times the parse. */
+export function parseDocument(texts: string[]): AppDocument {
+  const value = parseTexts(texts);
   if (!isPlainObject(value)) throw new Error('The stored document is not an object');
   if (value.schemaVersion !== SCHEMA_VERSION) {
     throw new Error(`Stored schemaVersion is ${value.schemaVersion}, expected ${SCHEMA_VERSION}`);
