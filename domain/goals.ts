@@ -1,7 +1,14 @@
 import { replaceById } from '@/domain/collections';
 import type { CommandContext } from '@/domain/command';
 import { MAX_GOALS_PER_ROLE } from '@/domain/limits';
-import { findReview, getWeekGoals, requireGoal, requireRole } from '@/domain/lookups';
+import {
+  findReview,
+  getSortedRoles,
+  getWeekGoals,
+  groupGoalsByRole,
+  requireGoal,
+  requireRole,
+} from '@/domain/lookups';
 import { parseRecord, RuleViolation } from '@/domain/ruleViolation';
 import {
   type AppDocument,
@@ -18,9 +25,23 @@ export function assertWeekEditable(document: AppDocument, weekIndex: number): vo
   if (findReview(document, weekIndex)) throw new RuleViolation('weekReviewed', { weekIndex });
 }
 
+export function countRoleGoals(goals: { roleId: string }[], roleId: string): number {
+  return goals.filter((goal) => goal.roleId === roleId).length;
+}
+
 /** Tells whether `weekGoals`, the goals of one week, leave no room for `roleId`. */
 export function isRoleAtGoalLimit(weekGoals: { roleId: string }[], roleId: string): boolean {
-  return weekGoals.filter((goal) => goal.roleId === roleId).length >= MAX_GOALS_PER_ROLE;
+  return countRoleGoals(weekGoals, roleId) >= MAX_GOALS_PER_ROLE;
+}
+
+/** Pairs each of `goals` with its role, in the user's role order. Includes archived roles. */
+export function listGoalsInRoleOrder(
+  document: AppDocument,
+  goals: Goal[],
+): { goal: Goal; role: Role }[] {
+  return groupGoalsByRole(getSortedRoles(document), goals).flatMap(({ role, roleGoals }) =>
+    roleGoals.map((goal) => ({ goal, role })),
+  );
 }
 
 function assertBelowGoalLimit(role: Role, weekGoals: { roleId: string }[]): void {
@@ -39,13 +60,20 @@ export function assertRoleAcceptsGoal(
   assertBelowGoalLimit(role, weekGoals);
 }
 
-/** Validates `goal`, storing a blank note and an empty `plannedDays` as absent. */
+/** Returns the editable fields as stored: a blank note and an empty `plannedDays` are absent. */
+export function normalizeGoalInput(goal: GoalInput): GoalInput {
+  const { roleId, title, note, targetCount, plannedDays } = goal;
+  return {
+    roleId,
+    title,
+    note: note?.trim() || undefined,
+    targetCount,
+    plannedDays: plannedDays?.length ? [...new Set(plannedDays)].sort() : undefined,
+  };
+}
+
 function parseGoal(goal: Goal): Goal {
-  return parseRecord(goalSchema, {
-    ...goal,
-    note: goal.note?.trim() || undefined,
-    plannedDays: goal.plannedDays?.length ? [...new Set(goal.plannedDays)].sort() : undefined,
-  });
+  return parseRecord(goalSchema, { ...goal, ...normalizeGoalInput(goal) });
 }
 
 export function addGoal(

@@ -3,12 +3,8 @@ import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { addCalendarDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '@/domain/dates';
-import {
-  getCompletionDates,
-  getSortedRoles,
-  getWeekGoals,
-  groupGoalsByRole,
-} from '@/domain/lookups';
+import { listGoalsInRoleOrder } from '@/domain/goals';
+import { getCompletionDates, getWeekGoals } from '@/domain/lookups';
 import type { AppDocument, Goal, Role } from '@/domain/schemas';
 import { getOrderedWeekdays, getWeekIndex, getWeekOfDate, getWeekStartAt } from '@/domain/weeks';
 
@@ -88,7 +84,5 @@ export function getGoalsCompletedOn(
   const goals = getCandidateGoals(document, date, date).filter((goal) =>
     getCompletionDates(document, goal).includes(date),
   );
-  return groupGoalsByRole(getSortedRoles(document), goals).flatMap(({ role, roleGoals }) =>
-    roleGoals.map((goal) => ({ goal, role })),
-  );
+  return listGoalsInRoleOrder(document, goals);
 }

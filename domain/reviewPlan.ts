@@ -1,6 +1,8 @@
 import { difference } from 'es-toolkit/array/difference';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { LocalDate } from '@/domain/dates';
+import { countRoleGoals, normalizeGoalInput } from '@/domain/goals';
 import { MAX_GOALS_PER_ROLE } from '@/domain/limits';
 import { findRole, getActiveWeekGoals, getWeekGoals } from '@/domain/lookups';
 import { getPlanningWeek } from '@/domain/reviewSchedule';
@@ -69,13 +71,14 @@ export function getReviewPlan(
   const week = getPlanningWeek(document, reviewedWeekIndex, today);
   const sourceGoals = getWeekGoals(document, reviewedWeekIndex);
   const storedGoals = getActiveWeekGoals(document, week.index);
-  const copiedGoalIds = storedGoals.flatMap((goal) => findSourceGoal(sourceGoals, goal)?.id ?? []);
+  // A drafted copy that differs from the stored one holds the user's edits, so it stays.
+  const isAlreadyStored = (draftGoal: NewGoal): boolean =>
+    draftGoal.copiedFromId !== undefined &&
+    storedGoals.some((goal) => isEqual(normalizeGoalInput(goal), normalizeGoalInput(draftGoal)));
   const hasActiveRole = ({ roleId }: { roleId: string }): boolean =>
     findRole(document, roleId)?.archived === false;
 
-  const draftGoals = draft.newGoals.filter(
-    (goal) => hasActiveRole(goal) && !copiedGoalIds.some((id) => id === goal.copiedFromId),
-  );
+  const draftGoals = draft.newGoals.filter((goal) => hasActiveRole(goal) && !isAlreadyStored(goal));
   const plannedGoals = [...storedGoals, ...draftGoals];
   const entries = buildEntries(sourceGoals, plannedGoals).filter(hasActiveRole);
   return { week, draftGoals, plannedGoals, entries };
@@ -83,6 +86,5 @@ export function getReviewPlan(
 
 /** Returns how many goals `roleId` has above the limit, after the stored plan gained goals. */
 export function countExcessGoals({ plannedGoals }: ReviewPlan, roleId: string): number {
-  const goalCount = plannedGoals.filter((goal) => goal.roleId === roleId).length;
-  return Math.max(goalCount - MAX_GOALS_PER_ROLE, 0);
+  return Math.max(countRoleGoals(plannedGoals, roleId) - MAX_GOALS_PER_ROLE, 0);
 }

@@ -170,6 +170,28 @@ describe('getReviewPlan', () => {
     expect(getWeekGoals(saveReview(document, weekIndex, context), weekIndex + 1)).toHaveLength(2);
   });
 
+  function repeatAfterEdit(changes) {
+    const drafted = draftCopy(planned, walk);
+    const [draftGoal] = getDraftGoals(drafted);
+    const input = { ...draftGoal, ...changes };
+    const edited = updateDraftGoal(drafted, { weekIndex, draftGoal, input }, context);
+    return repeatLastWeek(edited, weekIndex + 1, context);
+  }
+
+  it.each([
+    ['title', { title: 'Hike' }],
+    ['role', { roleId: parent.id }],
+    ['note', { note: 'With Sam' }],
+    ['target', { targetCount: 5 }],
+    ['schedule', { plannedDays: [2] }],
+  ])('keeps a drafted copy with an edited %s after its source is repeated', (_, changes) => {
+    expect(getPlan(repeatAfterEdit(changes)).draftGoals).toMatchObject([changes]);
+  });
+
+  it('drops a drafted copy that equals the stored one once normalized', () => {
+    expect(getPlan(repeatAfterEdit({ plannedDays: [3, 1] })).draftGoals).toEqual([]);
+  });
+
   it('counts the goals above the limit after the stored plan grew', () => {
     const drafted = draftGoals(planned, buildInput('Row'), buildInput('Ski'));
     const plan = getPlan(storeNextWeekGoal(drafted, buildInput('Swim')));
