@@ -27,10 +27,10 @@ it('puts last week’s plan in place with one tap from the empty state', async (
 });
 
 it('shows the first sentence of the statement', async () => {
-  const statements = [buildStatement({ text: 'Be present. Do good work.' })];
+  const statements = [buildStatement({ text: 'Be present for my family. Do good work.' })];
   await renderApp({ document: buildDocument({ statements }) });
 
-  expect(screen.getByText('Be present.')).toBeOnTheScreen();
+  expect(screen.getByText('Be present for my family.')).toBeOnTheScreen();
 });
 
 it('invites the user to write a statement when there is none', async () => {
@@ -56,6 +56,13 @@ it('counts a goal planned for today until it is checked', async () => {
   await press(screen.getByRole('checkbox'));
 
   expect(screen.getByTestId('today-focus')).toHaveTextContent('All done for today');
+});
+
+it('counts both a planned goal and another that is due', async () => {
+  const goals = [{ plannedDays: [WEDNESDAY] }, { title: 'Swim', targetCount: 5 }];
+  await renderApp({ document: buildDocumentWithGoals(goals) });
+
+  expect(screen.getByTestId('today-focus')).toHaveTextContent('1 planned for today · 1 due');
 });
 
 it('hides the goals of an archived role', async () => {
