@@ -1,17 +1,21 @@
-import { countDaysBetween, getWeekday, type LocalDate } from '@/domain/dates';
-import { countCompletions, isGoalComplete } from '@/domain/goalProgress';
+import { getWeekday, type LocalDate } from '@/domain/dates';
+import { countCompletions, isGoalComplete, isGoalOpen } from '@/domain/goalProgress';
 import { getActiveDates, getActiveWeekGoals, getCompletionDates } from '@/domain/lookups';
 import type { AppDocument, Goal } from '@/domain/schemas';
-import { getWeekOfDate, type Week } from '@/domain/weeks';
+import { countRemainingDays, getWeekOfDate, type Week } from '@/domain/weeks';
 
 export interface GoalDayStatus {
   completedCount: number;
   isComplete: boolean;
   isChecked: boolean;
-  /** Unchecked, and the remaining count is at least the number of days left, today included. */
+  /** Open, unchecked, and the remaining count is at least the days left, today included. */
   isDue: boolean;
-  /** Incomplete, unchecked, and today's weekday is in `plannedDays`. */
+  /** Open, unchecked, and today's weekday is in `plannedDays`. */
   isPlanned: boolean;
+}
+
+export function isGoalPlannedOn(goal: Goal, date: LocalDate): boolean {
+  return goal.plannedDays?.includes(getWeekday(date)) ?? false;
 }
 
 export function getGoalDayStatus(
@@ -23,21 +27,22 @@ export function getGoalDayStatus(
   const completedCount = countCompletions(document, goal);
   const isComplete = isGoalComplete(document, goal);
   const isChecked = getCompletionDates(document, goal).includes(today);
-  const remainingDayCount = countDaysBetween(today, week.endDate) + 1;
-  const isPlannedWeekday = goal.plannedDays?.includes(getWeekday(today)) ?? false;
+  const isPending = !isChecked && isGoalOpen(document, goal);
   return {
     completedCount,
     isComplete,
     isChecked,
-    isDue: !isChecked && goal.targetCount - completedCount >= remainingDayCount,
-    isPlanned: !isChecked && !isComplete && isPlannedWeekday,
+    isDue: isPending && goal.targetCount - completedCount >= countRemainingDays(week, today),
+    isPlanned: isPending && isGoalPlannedOn(goal, today),
   };
 }
 
 export interface DayFocus {
-  kind: 'weekComplete' | 'planned' | 'due' | 'dayComplete' | 'restDay' | 'open';
-  /** The number of goals that `kind` refers to. */
+  kind: 'weekComplete' | 'plannedAndDue' | 'planned' | 'due' | 'dayComplete' | 'restDay' | 'open';
+  /** The number of goals that `kind` refers to. For 'plannedAndDue', the planned ones. */
   goalCount: number;
+  /** Only for 'plannedAndDue': the number of due goals that are not planned for today. */
+  dueCount?: number;
 }
 
 /** Summarizes what is left today across the goals of active roles. The first match wins. */
@@ -46,19 +51,21 @@ export function getDayFocus(document: AppDocument, today: LocalDate): DayFocus {
   const goals = getActiveWeekGoals(document, week.index);
   if (goals.length === 0) return { kind: 'restDay', goalCount: 0 };
 
-  const incompleteGoals = goals
-    .map((goal) => ({ goal, ...getGoalDayStatus(document, goal, week, today) }))
-    .filter((status) => !status.isComplete);
-  if (incompleteGoals.length === 0) return { kind: 'weekComplete', goalCount: 0 };
+  const statuses = goals.map((goal) => ({
+    goal,
+    ...getGoalDayStatus(document, goal, week, today),
+  }));
+  if (statuses.every((status) => status.isComplete)) return { kind: 'weekComplete', goalCount: 0 };
 
-  const plannedCount = incompleteGoals.filter((status) => status.isPlanned).length;
+  const plannedCount = statuses.filter((status) => status.isPlanned).length;
+  const dueCount = statuses.filter((status) => status.isDue && !status.isPlanned).length;
+  if (plannedCount > 0 && dueCount > 0)
+    return { kind: 'plannedAndDue', goalCount: plannedCount, dueCount };
   if (plannedCount > 0) return { kind: 'planned', goalCount: plannedCount };
-
-  const dueCount = incompleteGoals.filter((status) => status.isDue).length;
   if (dueCount > 0) return { kind: 'due', goalCount: dueCount };
 
-  const openCount = incompleteGoals.filter(
-    ({ goal, isChecked }) => !isChecked && !goal.plannedDays?.length,
+  const openCount = statuses.filter(
+    ({ goal, isChecked }) => !isChecked && isGoalOpen(document, goal) && !goal.plannedDays?.length,
   ).length;
   if (openCount > 0) return { kind: 'open', goalCount: openCount };
 

@@ -19,6 +19,11 @@ export function isGoalComplete(document: AppDocument, goal: Goal): boolean {
   return countCompletions(document, goal) >= goal.targetCount;
 }
 
+/** Tells whether `goal` is incomplete and was not dropped in a review. */
+export function isGoalOpen(document: AppDocument, goal: Goal): boolean {
+  return goal.outcome !== 'dropped' && !isGoalComplete(document, goal);
+}
+
 export function summarizeGoals(document: AppDocument, goals: Goal[]): ProgressSummary {
   const completedCount = sumBy(goals, (goal) =>
     Math.min(countCompletions(document, goal), goal.targetCount),

@@ -9,7 +9,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '@/domain/dates';
-import { isGoalComplete } from '@/domain/goalProgress';
+import { isGoalOpen } from '@/domain/goalProgress';
 import { findReview, getActiveWeekGoals } from '@/domain/lookups';
 import {
   createMorningId,
@@ -35,7 +35,7 @@ function getNextDate(now: ReminderTrigger, time: LocalTime): LocalDate {
 export function getMorningMessage(document: AppDocument, weekIndex: number): ReminderMessage {
   const goals = getActiveWeekGoals(document, weekIndex);
   if (goals.length === 0) return { key: 'planWeek' };
-  const count = goals.filter((goal) => !isGoalComplete(document, goal)).length;
+  const count = goals.filter((goal) => isGoalOpen(document, goal)).length;
   return count === 0 ? { key: 'weekComplete' } : { key: 'goalsLeft', count };
 }
 

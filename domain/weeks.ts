@@ -73,6 +73,11 @@ export function countWeekDays(week: Week): number {
   return countDaysBetween(week.startDate, week.endDate) + 1;
 }
 
+/** Counts the days from `today` to the end of `week`, both included. */
+export function countRemainingDays(week: Week, today: LocalDate): number {
+  return countDaysBetween(today, week.endDate) + 1;
+}
+
 export function getWeekDates(week: Week): LocalDate[] {
   return range(countWeekDays(week)).map((offset) => addCalendarDays(week.startDate, offset));
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DayToggle } from '@/components/goals/DayToggle';
-import { getWeekday, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
+import { isGoalPlannedOn } from '@/domain/dayStatus';
 import { getCompletionDates } from '@/domain/lookups';
 import type { Goal, Role } from '@/domain/schemas';
 import { getWeekDates, type Week } from '@/domain/weeks';
@@ -40,7 +41,7 @@ export function GoalDays({ goal, role, week, isReadOnly = false }: GoalDaysProps
     <View className="-mx-1 flex-row">
       {dates.map((date) => {
         const isChecked = completedDates.includes(date);
-        const isPlanned = goal.plannedDays?.includes(getWeekday(date)) ?? false;
+        const isPlanned = isGoalPlannedOn(goal, date);
         return (
           <DayToggle
             key={date}

@@ -10,9 +10,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/theme';
 import { compareWeeks } from '@/domain/comparison';
-import { countDaysBetween } from '@/domain/dates';
 import type { ProgressSummary } from '@/domain/goalProgress';
 import type { AppDocument } from '@/domain/schemas';
+import { countRemainingDays } from '@/domain/weeks';
 import { useCurrentWeek, useToday } from '@/hooks/useAppState';
 import { formatFraction, formatPercentage } from '@/i18n/formatters';
 import { translate } from '@/i18n/translate';
@@ -44,7 +44,7 @@ function WeekFigure({ label, summary, color }: WeekFigureProps): ReactElement {
 
 export function ComparisonSection({ document }: { document: AppDocument }): ReactElement {
   const today = useToday();
-  const remainingDayCount = countDaysBetween(today, useCurrentWeek().endDate) + 1;
+  const remainingDayCount = countRemainingDays(useCurrentWeek(), today);
   const { overall, roles } = compareWeeks(document, today);
   const hint = roles.length > 0 ? 'noPreviousWeek' : 'noGoals';
   return (

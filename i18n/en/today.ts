@@ -12,6 +12,7 @@ export const today = {
   },
   focus: {
     weekComplete: 'Every goal reached this week',
+    plannedAndDue: '%{count} planned for today · %{dueCount} due',
     planned: '%{count} planned for today',
     due: '%{count} due today',
     open: { one: '1 goal to move forward', other: '%{count} goals to move forward' },

@@ -65,6 +65,11 @@ describe('getGoalDayStatus', () => {
     expect(getStatus(goal).isPlanned).toBe(expected);
   });
 
+  it('is neither due nor planned once dropped', () => {
+    const goal = { targetCount: 7, plannedDays: [WEDNESDAY], outcome: 'dropped' };
+    expect(getStatus(goal)).toMatchObject({ isDue: false, isPlanned: false });
+  });
+
   it('reads planned day 0 as Sunday', () => {
     expect(getStatus({ plannedDays: [0] }, '2027-01-17').isPlanned).toBe(true);
   });
@@ -86,7 +91,9 @@ describe('getDayFocus', () => {
   it.each([
     ['every goal is complete', [complete, complete], 'weekComplete', 0],
     ['two goals are planned today', [planned, planned], 'planned', 2],
-    ['one goal is planned and one is due', [planned, due], 'planned', 1],
+    ['the planned goal is also due', [{ ...planned, ...due }], 'planned', 1],
+    ['one of two unchecked goals is dropped', [{}, { outcome: 'dropped' }], 'open', 1],
+    ['the only incomplete goal is dropped', [complete, { outcome: 'dropped' }], 'restDay', 0],
     ['one goal is due and one is not', [due, {}], 'due', 1],
     ['one goal without planned days is unchecked', [{}, checked], 'open', 1],
     ['every incomplete goal is checked', [checked, complete], 'dayComplete', 0],
@@ -95,6 +102,16 @@ describe('getDayFocus', () => {
     ['the week has no goals', [], 'restDay', 0],
   ])('when %s', (_, goals, kind, goalCount) => {
     expect(getDayFocus(buildDocumentWithGoals(goals), TODAY)).toEqual({ kind, goalCount });
+  });
+
+  it('counts a planned goal and other due goals separately', () => {
+    const roles = [buildRole(), buildRole()];
+    const document = buildDocumentWithGoals([planned, due, { ...due, role: roles[1] }], { roles });
+    expect(getDayFocus(document, TODAY)).toEqual({
+      kind: 'plannedAndDue',
+      goalCount: 1,
+      dueCount: 2,
+    });
   });
 
   it('ignores the goals of an archived role', () => {

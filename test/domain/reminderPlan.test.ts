@@ -79,6 +79,11 @@ describe('morning reminders', () => {
     expect(getMessage(document, '2027-01-14')).toEqual({ key: 'planWeek' });
   });
 
+  it('do not count a dropped goal', () => {
+    const document = buildDocumentWithGoals([{}, { outcome: 'dropped' }], MORNING_ON);
+    expect(getMessage(document, '2027-01-14')).toEqual({ key: 'goalsLeft', count: 1 });
+  });
+
   it('report a week whose goals are all complete', () => {
     const document = buildDocumentWithGoals([{ targetCount: 1, dates: [TODAY] }], MORNING_ON);
     expect(getMessage(document, '2027-01-14')).toEqual({ key: 'weekComplete' });
