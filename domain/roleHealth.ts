@@ -16,8 +16,11 @@ export interface RoleHealth {
   status: RoleHealthStatus;
   /** Pooled over the last 4 completed weeks; null when the role has no goals in them. */
   percentage: number | null;
-  /** True when the status is red because two consecutive recent weeks have no goals. */
-  isUnplanned: boolean;
+  /**
+   * Why the status is red, or null for another status. 'unplanned' and 'resumed' both mean two
+   * consecutive recent weeks without goals; with 'resumed' the current week has goals.
+   */
+  reason: 'unplanned' | 'resumed' | 'low' | null;
 }
 
 function getStatusForPercentage(percentage: number): RoleHealthStatus {
@@ -45,11 +48,14 @@ export function calculateRoleHealth(
   const isNew =
     countDaysBetween(createdDate, today) < DAYS_PER_WEEK ||
     (wasCreatedLastWeek && hasGoals(0) && percentage === null);
-  if (isNew) return { status: 'grey', percentage, isUnplanned: false };
+  if (isNew) return { status: 'grey', percentage, reason: null };
 
   const isUnplanned = !hasGoals(1) && (!hasGoals(0) || !hasGoals(2));
-  const status = isUnplanned ? 'red' : getStatusForPercentage(percentage ?? 0);
-  return { status, percentage, isUnplanned };
+  if (isUnplanned)
+    return { status: 'red', percentage, reason: hasGoals(0) ? 'resumed' : 'unplanned' };
+
+  const status = getStatusForPercentage(percentage ?? 0);
+  return { status, percentage, reason: status === 'red' ? 'low' : null };
 }
 
 /** Returns the health of each active role, in the user's order. */

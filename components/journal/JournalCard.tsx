@@ -38,7 +38,7 @@ export function JournalCard({ review }: { review: Review }): ReactElement {
             <Text variant="heading">{formatWeekRange(week, today)}</Text>
             <Text variant="caption" color="muted">
               {hasGoals
-                ? translate('review.checkIns', { completedCount, count: targetCount })
+                ? translate('review.completionCount', { completedCount, count: targetCount })
                 : translate('common.noGoals')}
             </Text>
           </View>

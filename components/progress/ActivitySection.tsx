@@ -17,7 +17,7 @@ export function ActivitySection({ document }: { document: AppDocument }): ReactE
   const today = useToday();
   const openOverlay = useOpenOverlay();
   const heatmap = buildHeatmap(document, today);
-  const checkIns = translate('progress.checkIns', { count: heatmap.completionCount });
+  const completions = translate('progress.completionCount', { count: heatmap.completionCount });
   const days = translate('progress.activity.days', { count: heatmap.activeDayCount });
 
   function openDay(date: LocalDate): void {
@@ -35,7 +35,7 @@ export function ActivitySection({ document }: { document: AppDocument }): ReactE
           heatmap={heatmap}
           summary={translate('progress.activity.summary', {
             weekCount: HEATMAP_WEEK_COUNT,
-            checkIns,
+            completions,
             days,
           })}
           onSelect={openDay}
@@ -43,7 +43,7 @@ export function ActivitySection({ document }: { document: AppDocument }): ReactE
         <Divider />
         {heatmap.completionCount > 0 ? (
           <ListRow
-            title={checkIns}
+            title={completions}
             subtitle={translate('progress.activity.browse', { days })}
             onPress={() => openDay(today)}
           />

@@ -68,8 +68,8 @@ export function DaySheet({ initialDate }: { initialDate: LocalDate }): ReactElem
         </Text>
         <Text variant="caption" color="muted" className="text-center">
           {entries.length > 0
-            ? translate('progress.checkIns', { count: entries.length })
-            : translate('progress.day.noCheckIns')}
+            ? translate('progress.completionCount', { count: entries.length })
+            : translate('progress.day.noCompletions')}
         </Text>
       </View>
       <IconButton

@@ -13,7 +13,7 @@ export function JournalLink({ reviewCount }: { reviewCount: number }): ReactElem
         title={translate('progress.journal.title')}
         subtitle={
           reviewCount > 0
-            ? translate('progress.journal.reviewCount', { count: reviewCount })
+            ? translate('journal.reviewCount', { count: reviewCount })
             : translate('progress.journal.empty')
         }
         leading={<AccentTile icon="journal" accent="indigo" />}

@@ -22,7 +22,7 @@ import { useTheme } from '@/providers/ThemeProvider';
 
 function RoleHealthRow({ role, health }: { role: Role; health: RoleHealth }): ReactElement {
   const { colors } = useTheme();
-  const { status, percentage, isUnplanned } = health;
+  const { status, percentage, reason } = health;
   return (
     <Touchable
       testID={`role-health-${role.id}`}
@@ -46,9 +46,9 @@ function RoleHealthRow({ role, health }: { role: Role; health: RoleHealth }): Re
           percentage={percentage ?? 0}
           color={colors[TONES[HEALTH_TONES[status]].fill]}
         />
-        {status === 'red' && (
+        {reason && (
           <Text variant="caption" font="regular" color="muted">
-            {translate(isUnplanned ? 'progress.health.unplanned' : 'progress.health.low')}
+            {translate(`progress.health.${reason}`)}
           </Text>
         )}
       </View>

@@ -26,7 +26,7 @@ export function WeekResultCard({ weekIndex }: { weekIndex: number }): ReactEleme
         <ProgressRing percentage={percentage} size={108} />
         {percentage !== null && (
           <Text variant="caption" color="muted">
-            {translate('review.checkIns', { completedCount, count: targetCount })}
+            {translate('review.completionCount', { completedCount, count: targetCount })}
           </Text>
         )}
       </View>

@@ -23,9 +23,9 @@ function HealthSummary({ health }: { health: RoleHealth }): ReactElement {
           })}
         </Text>
       )}
-      {health.isUnplanned && (
+      {health.reason && (
         <Text variant="caption" font="regular" color="muted" className="w-full text-center">
-          {translate('progress.health.unplanned')}
+          {translate(`progress.health.${health.reason}`)}
         </Text>
       )}
     </>

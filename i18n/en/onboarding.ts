@@ -6,7 +6,10 @@ export const onboarding = {
     subtitle: 'Weekstone turns your purpose into a few small steps each week.',
     purpose: { title: 'Start with your purpose', detail: 'A few lines on who you want to be' },
     roles: { title: 'Name your roles', detail: 'One or two goals for each, every week' },
-    checkIn: { title: 'Check in, then look back', detail: 'A tap a day and a short weekly review' },
+    completions: {
+      title: 'Check in, then look back',
+      detail: 'A tap a day and a short weekly review',
+    },
     privacy: 'No account. Everything stays on your phone.',
     start: 'Get started',
     restore: 'Restore from a backup',

@@ -1,6 +1,6 @@
 export const progress = {
   lastWeeks: 'Last %{count} weeks',
-  checkIns: { one: '1 check-in', other: '%{count} check-ins' },
+  completionCount: { one: '1 check-in', other: '%{count} check-ins' },
   streaks: {
     best: 'Best',
     daily: {
@@ -11,12 +11,12 @@ export const progress = {
     weekly: {
       title: 'Weekly streak',
       unit: { one: 'week', other: 'weeks' },
-      hint: 'End a week at %{percentage} and review it',
+      hint: 'End a week at %{percentage} or more and review it',
     },
   },
   activity: {
     title: 'Activity',
-    summary: 'Calendar of the last %{weekCount} weeks: %{checkIns} on %{days}.',
+    summary: 'Calendar of the last %{weekCount} weeks: %{completions} on %{days}.',
     days: { one: '1 day', other: '%{count} days' },
     browse: 'On %{days} · See each day',
     emptyTitle: 'No check-ins to show yet',
@@ -27,13 +27,14 @@ export const progress = {
   day: {
     previous: 'Previous day',
     next: 'Next day',
-    noCheckIns: 'No check-ins',
+    noCompletions: 'No check-ins',
     emptyToday: 'There’s still time today.',
     emptyPast: 'A quiet day.',
   },
   health: {
     title: 'Role health',
     unplanned: 'No goals for two weeks. Plan one small step.',
+    resumed: 'Planned again after a break. Keep it going.',
     low: 'Few check-ins lately. A smaller goal may help.',
     allNew: 'After your first full week, you’ll see which roles are thriving and which need care.',
   },
@@ -50,7 +51,6 @@ export const progress = {
   },
   journal: {
     title: 'Journal',
-    reviewCount: { one: '1 review', other: '%{count} reviews' },
     empty: 'Your weekly reviews will collect here',
   },
   roleDetail: {

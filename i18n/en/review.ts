@@ -1,7 +1,7 @@
 export const review = {
   earlyNotice:
     'This week isn’t over yet. Saving the review closes its plan. You can still check in on Today.',
-  checkIns: {
+  completionCount: {
     one: '%{completedCount} of 1 check-in',
     other: '%{completedCount} of %{count} check-ins',
   },
@@ -48,6 +48,7 @@ export const review = {
     actionLabel: '%{action} %{title}',
     takeBackLabel: 'Added %{title}, take back',
     removeLabel: 'Remove %{title}',
+    removed: 'Removed from your plan',
     editLabel: 'Edit %{title}, %{detail}',
     outcomes: { done: 'Done', partial: 'Unfinished', dropped: 'Dropped' },
     stored: 'Planned',

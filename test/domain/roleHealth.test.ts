@@ -45,7 +45,7 @@ describe('the percentage', () => {
     expect(getHealth(buildPooledGoals(completedCount, targetCount))).toEqual({
       status,
       percentage,
-      isUnplanned: false,
+      reason: status === 'red' ? 'low' : null,
     });
   });
 
@@ -73,18 +73,18 @@ describe('the percentage', () => {
 });
 
 it.each([
-  [[], 'red'],
-  [[0], 'red'],
-  [[2], 'red'],
-  [[0, 3], 'red'],
-  [[2, 3, 4], 'red'],
-  [[1], 'green'],
-  [[0, 1], 'green'],
-  [[1, 2], 'green'],
-  [[0, 2], 'green'],
-])('a role with complete goals only %j weeks ago is %s', (weeksAgo, status) => {
+  [[], 'red', 'unplanned'],
+  [[0], 'red', 'resumed'],
+  [[2], 'red', 'unplanned'],
+  [[0, 3], 'red', 'resumed'],
+  [[2, 3, 4], 'red', 'unplanned'],
+  [[1], 'green', null],
+  [[0, 1], 'green', null],
+  [[1, 2], 'green', null],
+  [[0, 2], 'green', null],
+])('a role with complete goals only %j weeks ago is %s', (weeksAgo, status, reason) => {
   const goals = weeksAgo.map((count) => buildWeekGoal(count));
-  expect(getHealth(goals)).toMatchObject({ status, isUnplanned: status === 'red' });
+  expect(getHealth(goals)).toMatchObject({ status, reason });
 });
 
 describe('a new role', () => {
@@ -100,7 +100,7 @@ describe('a new role', () => {
     expect(getHealth([buildWeekGoal(1, 0)], buildRoleCreatedAt('2027-01-07'))).toEqual({
       status: 'grey',
       percentage: 0,
-      isUnplanned: false,
+      reason: null,
     });
   });
 

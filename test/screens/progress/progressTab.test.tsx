@@ -32,6 +32,15 @@ it('acceptance check 6: a role with no goals for 2 weeks shows red, with the rea
   expect(row.getByText(/No goals for two weeks/)).toBeOnTheScreen();
 });
 
+it('does not ask for a plan from a red role that has one this week', async () => {
+  const document = buildDocumentWithGoals([{}]);
+  await renderProgress(document);
+
+  const row = within(screen.getByTestId(`role-health-${document.roles[0].id}`));
+  expect(row.getByText('Needs care')).toBeOnTheScreen();
+  expect(row.getByText('Planned again after a break. Keep it going.')).toBeOnTheScreen();
+});
+
 it('acceptance check 7: a day with 4 completions is darkest, and a tap lists them', async () => {
   const date = '2027-01-12';
   const titles = ['Walk', 'Swim', 'Read', 'Cook'];
@@ -72,7 +81,7 @@ it('explains every card on the first day', async () => {
 
   [
     'Check in today to begin',
-    'End a week at 50% and review it',
+    'End a week at 50% or more and review it',
     'Each day you check in fills a square.',
     /After your first full week/,
     /Plan a goal or two/,
