@@ -6,27 +6,25 @@ import { IntendedChangeCard } from '@/components/plan/IntendedChangeCard';
 import { PlanRoleCards } from '@/components/plan/PlanRoleCards';
 import { RepeatWeekCard } from '@/components/plan/RepeatWeekCard';
 import { ReviewSummaryCard } from '@/components/plan/ReviewSummaryCard';
+import { useSelectedWeek } from '@/components/plan/useSelectedWeek';
 import { WeekSelector } from '@/components/plan/WeekSelector';
 import { ReviewWeekButton } from '@/components/review/ReviewWeekButton';
 import { findReview } from '@/domain/lookups';
 import { getIntendedChange } from '@/domain/reviewSchedule';
 import { getWeekAt } from '@/domain/weeks';
 import { useAppState, useCurrentWeek } from '@/hooks/useAppState';
-import { useWeekParam } from '@/hooks/useWeekParam';
 import { translate } from '@/i18n/translate';
 
 export default function WeekPlanScreen(): ReactElement {
   const currentWeek = useCurrentWeek();
-  const week = useWeekParam() ?? currentWeek;
+  const week = useSelectedWeek();
   const profile = useAppState((state) => state.document.profile);
   const review = useAppState((state) => findReview(state.document, week.index));
   const intendedChange = useAppState((state) => getIntendedChange(state.document, week.index));
   const canReview = !review && week.index <= currentWeek.index;
 
   function selectWeek(index: number): void {
-    // Without the parameter the tab follows the current week across midnight.
-    const isCurrent = index === currentWeek.index;
-    router.setParams({ week: isCurrent ? undefined : getWeekAt(profile, index).startDate });
+    router.setParams({ week: getWeekAt(profile, index).startDate });
   }
 
   return (
