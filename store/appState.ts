@@ -23,6 +23,8 @@ export interface AppState {
   today: LocalDate;
   /** The zone that `Date` follows. */
   timeZone: string | null;
+  /** How many forms hold input that a reload would discard. */
+  unsavedFormCount: number;
   regionalSettings: RegionalSettings;
   /** Null until the first read. */
   notificationPermission: PermissionStatus | null;
@@ -30,6 +32,10 @@ export interface AppState {
 }
 
 export type AppStateStore = StoreApi<AppState>;
+
+export function showErrorToast(state: AppStateStore, message: string): void {
+  state.setState({ toast: { message, isError: true } });
+}
 
 export function createNewUserDocument({ clock, system }: Services): AppDocument {
   return createEmptyDocument(system.getRegionalSettings().weekStart, clock.getNow().toISOString());
@@ -42,6 +48,7 @@ export function createAppState(services: Services): AppStateStore {
     replacementCount: 0,
     today: toLocalDate(services.clock.getNow()),
     timeZone: services.clock.getTimeZone(),
+    unsavedFormCount: 0,
     regionalSettings: services.system.getRegionalSettings(),
     notificationPermission: null,
     toast: null,

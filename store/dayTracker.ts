@@ -34,26 +34,37 @@ export function startDayTracker(
     }
   }
 
-  async function refreshTimeZone(): Promise<void> {
+  async function applyChangedTimeZone(): Promise<void> {
     const timeZone = clock.getTimeZone();
-    if (timeZone === state.getState().timeZone) return;
+    const current = state.getState();
+    if (timeZone === current.timeZone || current.unsavedFormCount > 0) return;
     await clock.applyTimeZone();
     state.setState({ timeZone });
     refreshToday();
   }
 
+  /**
+   * Applying a zone reloads the app, so it waits for pending writes and unsaved input. After a
+   * failure `timeZone` is unchanged, so the next call retries.
+   */
+  function refreshTimeZone(): void {
+    writer.enqueue(applyChangedTimeZone).catch(noop);
+  }
+
   refreshToday();
-  const unsubscribe = system.subscribeToForeground((isForeground) => {
+  const unsubscribeFromState = state.subscribe(({ unsavedFormCount }, previous) => {
+    if (unsavedFormCount === 0 && previous.unsavedFormCount > 0) refreshTimeZone();
+  });
+  const unsubscribeFromForeground = system.subscribeToForeground((isForeground) => {
     if (!isForeground) return;
-    // Applying a zone reloads the app, so it waits for pending writes. After a failure `timeZone`
-    // is unchanged, so the next return to the foreground retries.
-    writer.enqueue(refreshTimeZone).catch(noop);
+    refreshTimeZone();
     refreshRegionalSettings();
     refreshToday();
   });
 
   return () => {
-    unsubscribe();
+    unsubscribeFromState();
+    unsubscribeFromForeground();
     clearTimeout(midnightTimer);
   };
 }

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { useConfirmDiscard } from '@/components/overlays/useConfirmDiscard';
 import { useCloseOverlay } from '@/hooks/useOverlay';
+import { useUnsavedInput } from '@/hooks/useUnsavedInput';
 
 export const SHEET_CLOSE_DURATION_MS = 200;
 
@@ -20,6 +21,7 @@ export function useSheet({ isDirty }: { isDirty: boolean } = { isDirty: false })
   const closeOverlay = useCloseOverlay();
   const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
+  useUnsavedInput(isDirty);
 
   // A timer rather than the animation's callback, which an interrupted animation never calls.
   useEffect(() => {

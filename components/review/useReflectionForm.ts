@@ -1,13 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { debounce } from 'es-toolkit/function/debounce';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { getReviewDraft } from '@/domain/reviews';
 import { reflectionInputSchema, type ReviewDraft } from '@/domain/schemas';
-import { useServices } from '@/providers/ServicesProvider';
+import { useBackgroundListener } from '@/hooks/useBackgroundListener';
+import { useUnsavedInput } from '@/hooks/useUnsavedInput';
 import { useAppStore } from '@/providers/StoreProvider';
 
 const AUTOSAVE_DELAY_MS = 800;
@@ -30,11 +31,10 @@ interface ReflectionForm {
  */
 export function useReflectionForm(weekIndex: number): ReflectionForm {
   const { state, actions } = useAppStore();
-  const { system } = useServices();
   // Every step change clears this, so no autosave can follow the saving of the review.
-  const hasUnsavedText = useRef(false);
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const { control, getValues, subscribe, trigger } = useForm<ReflectionValues>({
-    resolver: zodResolver(reflectionInputSchema),
+    resolver: standardSchemaResolver(reflectionInputSchema),
     mode: 'onChange',
     defaultValues: pick(getReviewDraft(state.getState().document, weekIndex), [
       'wentWell',
@@ -45,34 +45,33 @@ export function useReflectionForm(weekIndex: number): ReflectionForm {
   async function saveDraft(changes = {}): Promise<boolean> {
     const values = getValues();
     const { ok } = await actions.updateReviewDraft({ weekIndex, ...values, ...changes });
-    if (ok) hasUnsavedText.current = !isEqual(values, getValues());
+    if (ok) setHasUnsavedText(!isEqual(values, getValues()));
     return ok;
   }
 
   async function saveUnsavedText(): Promise<boolean> {
-    return hasUnsavedText.current ? saveDraft() : true;
+    return hasUnsavedText ? saveDraft() : true;
   }
+
+  useUnsavedInput(hasUnsavedText);
+  useBackgroundListener(() => void saveUnsavedText());
 
   const autosave = useEffectEvent(() => void saveUnsavedText());
   useEffect(() => {
     const scheduleAutosave = debounce(() => autosave(), AUTOSAVE_DELAY_MS);
-    const unsubscribeFromForm = subscribe({
+    const unsubscribe = subscribe({
       formState: { values: true },
       callback: () => {
-        hasUnsavedText.current = true;
+        setHasUnsavedText(true);
         scheduleAutosave();
       },
     });
-    const unsubscribeFromForeground = system.subscribeToForeground((isForeground) => {
-      if (!isForeground) autosave();
-    });
     return () => {
-      unsubscribeFromForm();
-      unsubscribeFromForeground();
+      unsubscribe();
       scheduleAutosave.cancel();
       autosave();
     };
-  }, [subscribe, system]);
+  }, [subscribe]);
 
   return { control, validateReflections: () => trigger(), saveDraft, saveUnsavedText };
 }
