@@ -74,6 +74,17 @@ export function removeDraftGoal(
   return updateReviewDraft(document, { weekIndex, newGoals }, context);
 }
 
+/** Reverts `removeDraftGoal`, within the goal limit. An identical copy makes this a no-op. */
+export function restoreDraftGoal(
+  document: AppDocument,
+  { weekIndex, draftGoal }: DraftGoalInput,
+  context: CommandContext,
+): AppDocument {
+  const { newGoals } = getReviewDraft(document, weekIndex);
+  if (draftGoal.copiedFromId && findDraftGoal(newGoals, draftGoal)) return document;
+  return addDraftGoal(document, { weekIndex, draftGoal }, context);
+}
+
 /** Drafts a copy of a goal of the reviewed week. An existing copy makes this a no-op. */
 export function copyGoalToDraft(
   document: AppDocument,

@@ -7,6 +7,7 @@ import {
   copyAllGoalsToDraft,
   copyGoalToDraft,
   removeDraftGoal,
+  restoreDraftGoal,
   updateDraftGoal,
 } from '@/domain/draftGoals';
 import { addGoal, deleteGoal, restoreGoal, updateGoal } from '@/domain/goals';
@@ -25,7 +26,6 @@ import {
   finishOnboarding,
   setOnboardingStep,
   setTheme,
-  updateDeviceState,
   updateReminderSettings,
 } from '@/domain/settings';
 import { saveStatement } from '@/domain/statements';
@@ -48,11 +48,11 @@ const REVIEW_COMMANDS = {
   addDraftGoal,
   updateDraftGoal,
   removeDraftGoal,
+  restoreDraftGoal,
   copyGoalToDraft,
   copyAllGoalsToDraft,
   saveReview,
   reopenReview,
-  markMilestoneShown,
 };
 const PROFILE_COMMANDS = {
   saveStatement,
@@ -61,7 +61,7 @@ const PROFILE_COMMANDS = {
   setTheme,
   changeWeekStart,
   updateReminderSettings,
-  updateDeviceState,
+  markMilestoneShown,
 };
 const COMMANDS = { ...GOAL_COMMANDS, ...ROLE_COMMANDS, ...REVIEW_COMMANDS, ...PROFILE_COMMANDS };
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { countCompletions } from '@/domain/goalProgress';
 import { isStoredGoal, type PlannedGoal, type ReviewPlanEntry } from '@/domain/reviewPlan';
 import { getDraftOutcome, getReviewDraft } from '@/domain/reviews';
-import type { AppDocument, Goal, ReviewOutcome } from '@/domain/schemas';
+import type { AppDocument, Goal, NewGoal, ReviewOutcome } from '@/domain/schemas';
 import { useActions } from '@/hooks/useAppState';
 import { formatFraction } from '@/i18n/formatters';
 import { translate } from '@/i18n/translate';
@@ -42,13 +42,20 @@ function formatDetail({ entry, document, weekIndex }: PlanEntryProps): string {
   return isStoredGoal(plannedGoal) ? target : `${translate('review.plan.drafted')} · ${target}`;
 }
 
+interface PlanEntryActionProps extends PlanEntryProps {
+  /** Whether the entry's role has no room for another goal. */
+  isAtLimit: boolean;
+  onRemove: (draftGoal: NewGoal) => Promise<unknown>;
+}
+
 function PlanEntryAction({
   entry: { sourceGoal, plannedGoal },
   document,
   weekIndex,
   isAtLimit,
-}: PlanEntryProps & { isAtLimit: boolean }): ReactElement {
-  const { copyGoalToDraft, removeDraftGoal } = useActions();
+  onRemove,
+}: PlanEntryActionProps): ReactElement {
+  const { copyGoalToDraft } = useActions();
 
   if (plannedGoal && isStoredGoal(plannedGoal)) {
     const label = translate(sourceGoal ? 'review.plan.added' : 'review.plan.stored');
@@ -56,8 +63,7 @@ function PlanEntryAction({
   }
   if (plannedGoal) {
     const { title } = plannedGoal;
-    const removeGoal = (): Promise<unknown> =>
-      removeDraftGoal({ weekIndex, draftGoal: plannedGoal });
+    const removeGoal = (): Promise<unknown> => onRemove(plannedGoal);
     return sourceGoal ? (
       <PillButton
         tone="success"
@@ -89,17 +95,11 @@ function PlanEntryAction({
   );
 }
 
-interface PlanEntryRowProps extends PlanEntryProps {
-  /** Whether the entry's role has no room for another goal. */
-  isAtLimit: boolean;
+interface PlanEntryRowProps extends PlanEntryActionProps {
   onEdit: (goal: PlannedGoal) => void;
 }
 
-export function PlanEntryRow({
-  isAtLimit,
-  onEdit,
-  ...entryProps
-}: PlanEntryRowProps): ReactElement {
+export function PlanEntryRow({ onEdit, ...entryProps }: PlanEntryRowProps): ReactElement {
   const { sourceGoal, plannedGoal } = entryProps.entry;
   const { title } = plannedGoal ? plannedGoal : sourceGoal;
   const detail = formatDetail(entryProps);
@@ -129,7 +129,7 @@ export function PlanEntryRow({
       ) : (
         <View className={SUMMARY_CLASS}>{summary}</View>
       )}
-      <PlanEntryAction {...entryProps} isAtLimit={isAtLimit} />
+      <PlanEntryAction {...entryProps} />
     </View>
   );
 }

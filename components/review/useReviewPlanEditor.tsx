@@ -1,17 +1,23 @@
 import { GoalSheet } from '@/components/goals/GoalSheet';
 import { useGoalEditor } from '@/components/goals/useGoalEditor';
 import { isStoredGoal, type PlannedGoal, type ReviewPlan } from '@/domain/reviewPlan';
+import type { NewGoal } from '@/domain/schemas';
 import { useActions } from '@/hooks/useAppState';
 import { useOpenOverlay } from '@/hooks/useOverlay';
+import { translate } from '@/i18n/translate';
+import type { WriteResult } from '@/store/writer';
 
 interface ReviewPlanEditor {
   openNewGoal: (roleId: string) => void;
   openGoal: (goal: PlannedGoal) => void;
+  /** Removes a drafted goal and offers Undo. */
+  removeGoal: (draftGoal: NewGoal) => Promise<WriteResult>;
 }
 
 /** Opens the goal sheet for `plan`. `weekIndex` is the reviewed week, which owns the draft. */
 export function useReviewPlanEditor(weekIndex: number, plan: ReviewPlan): ReviewPlanEditor {
-  const { addDraftGoal, updateDraftGoal, removeDraftGoal } = useActions();
+  const { addDraftGoal, updateDraftGoal, removeDraftGoal, restoreDraftGoal, showToast } =
+    useActions();
   const openOverlay = useOpenOverlay();
   const storedGoalEditor = useGoalEditor(plan.week.index);
 
@@ -25,6 +31,20 @@ export function useReviewPlanEditor(weekIndex: number, plan: ReviewPlan): Review
     );
   }
 
+  async function removeGoal(draftGoal: NewGoal): Promise<WriteResult> {
+    const result = await removeDraftGoal({ weekIndex, draftGoal });
+    if (result.ok) {
+      showToast({
+        message: translate('review.plan.removed'),
+        action: {
+          label: translate('common.undo'),
+          onPress: () => restoreDraftGoal({ weekIndex, draftGoal }),
+        },
+      });
+    }
+    return result;
+  }
+
   function openGoal(goal: PlannedGoal): void {
     if (isStoredGoal(goal)) {
       storedGoalEditor.openGoal(goal);
@@ -35,10 +55,10 @@ export function useReviewPlanEditor(weekIndex: number, plan: ReviewPlan): Review
         goal={goal}
         otherGoals={plan.plannedGoals.filter((other) => other !== goal)}
         onSave={(input) => updateDraftGoal({ weekIndex, draftGoal: goal, input })}
-        onDelete={() => removeDraftGoal({ weekIndex, draftGoal: goal })}
+        onDelete={() => removeGoal(goal)}
       />,
     );
   }
 
-  return { openNewGoal, openGoal };
+  return { openNewGoal, openGoal, removeGoal };
 }

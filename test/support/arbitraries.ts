@@ -97,8 +97,12 @@ const ACTIONS = {
       outcomes: fc.array(fc.constantFrom('done', 'partial', 'dropped'), { minLength: 1 }),
     },
   ],
-  draftNewGoal: [1, { weekOffset, roleIndex: index, input: goalInput }],
-  draftCopy: [1, { weekOffset, goalIndex: index }],
+  addDraftGoal: [2, { weekOffset, roleIndex: index, input: goalInput }],
+  updateDraftGoal: [2, { weekOffset, goalIndex: index, roleIndex: index, input: goalInput }],
+  removeDraftGoal: [2, { weekOffset, goalIndex: index }],
+  restoreDraftGoal: [2, {}],
+  copyGoalToDraft: [1, { weekOffset, goalIndex: index }],
+  copyAllGoalsToDraft: [1, { weekOffset }],
   saveReview: [1, { weekOffset }],
   reopenReview: [3, { weekOffset }],
   changeWeekStart: [4, { weekStart: weekStartArbitrary }],
@@ -150,7 +154,7 @@ const reviewActions = fc
   .tuple(
     weekOffset,
     fc.tuple(
-      ...['draftOutcomes', 'draftReflections', 'draftCopy', 'saveReview'].map((type) =>
+      ...['draftOutcomes', 'draftReflections', 'copyGoalToDraft', 'saveReview'].map((type) =>
         createActionArbitrary(type),
       ),
     ),

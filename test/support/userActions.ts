@@ -2,6 +2,14 @@ import { addCompletion, removeCompletion } from '@/domain/completions';
 import { addCalendarDays, toInstant } from '@/domain/dates';
 import { createEmptyDocument } from '@/domain/document';
 import {
+  addDraftGoal,
+  copyAllGoalsToDraft,
+  copyGoalToDraft,
+  removeDraftGoal,
+  restoreDraftGoal,
+  updateDraftGoal,
+} from '@/domain/draftGoals';
+import {
   addGoal,
   deleteGoal,
   getGoalWithCompletions,
@@ -10,7 +18,7 @@ import {
 } from '@/domain/goals';
 import { getActiveWeekGoals, getWeekGoals } from '@/domain/lookups';
 import { awardMilestones, findPendingMilestone, markMilestoneShown } from '@/domain/milestones';
-import { copyGoal, deleteUnstartedGoals, repeatLastWeek } from '@/domain/planning';
+import { deleteUnstartedGoals, repeatLastWeek } from '@/domain/planning';
 import { getReviewDraft, reopenReview, saveReview, updateReviewDraft } from '@/domain/reviews';
 import {
   addRole,
@@ -45,7 +53,7 @@ function resolveTargets({ document, today }, action) {
   const goal = selectItem(getWeekGoals(document, weekIndex), goalIndex);
   return {
     weekIndex,
-    goal,
+    draftGoal: selectItem(getReviewDraft(document, weekIndex).newGoals, goalIndex),
     goalId: goal?.id ?? MISSING_ID,
     roleId: selectItem(document.roles, roleIndex)?.id ?? MISSING_ID,
     date:
@@ -53,11 +61,6 @@ function resolveTargets({ document, today }, action) {
         ? today
         : selectItem(getWeekDates(getWeekAt(document.profile, weekIndex)), dayIndex),
   };
-}
-
-function appendDraftGoals(document, weekIndex, goals, context) {
-  const newGoals = [...getReviewDraft(document, weekIndex).newGoals, ...goals];
-  return updateReviewDraft(document, { weekIndex, newGoals }, context);
 }
 
 const COMMANDS = {
@@ -108,15 +111,16 @@ const COMMANDS = {
       context,
     );
   },
-  draftNewGoal: (document, { weekIndex, roleId, input }, context) =>
-    appendDraftGoals(
-      document,
-      weekIndex,
-      roleId === MISSING_ID ? [] : [{ ...input, roleId }],
-      context,
-    ),
-  draftCopy: (document, { weekIndex, goal }, context) =>
-    appendDraftGoals(document, weekIndex, goal ? [copyGoal(goal)] : [], context),
+  addDraftGoal: (document, { weekIndex, roleId, input }, context) =>
+    addDraftGoal(document, { weekIndex, draftGoal: { ...input, roleId } }, context),
+  updateDraftGoal: (document, { weekIndex, draftGoal, roleId, input }, context) =>
+    updateDraftGoal(document, { weekIndex, draftGoal, input: { ...input, roleId } }, context),
+  removeDraftGoal,
+  restoreDraftGoal: (document, { removedDraftGoal }, context) =>
+    removedDraftGoal ? restoreDraftGoal(document, removedDraftGoal, context) : document,
+  copyGoalToDraft,
+  copyAllGoalsToDraft: (document, { weekIndex }, context) =>
+    copyAllGoalsToDraft(document, weekIndex, context),
   saveReview: (document, { weekIndex }, context) => saveReview(document, weekIndex, context),
   reopenReview: (document, { weekIndex }, context) => reopenReview(document, weekIndex, context),
   changeWeekStart: (document, { weekStart }, context) =>
@@ -142,15 +146,23 @@ function getDeletedGoal(state, action, goalId) {
   return action.type === 'changeWeekStart' ? undefined : state.deletedGoal;
 }
 
+/** Returns the input of `restoreDraftGoal` after `action`. */
+function getRemovedDraftGoal(state, action, { weekIndex, draftGoal }) {
+  const isRemoved = action.type === 'removeDraftGoal' && draftGoal;
+  return isRemoved ? { weekIndex, draftGoal } : state.removedDraftGoal;
+}
+
 function applyAction(state, action, context) {
   const targets = resolveTargets(state, action);
-  const input = { ...action, ...targets, deletedGoal: state.deletedGoal };
+  const { deletedGoal, removedDraftGoal } = state;
+  const input = { ...action, ...targets, deletedGoal, removedDraftGoal };
   try {
     const document = COMMANDS[action.type](state.document, input, context);
     return {
       today: context.today,
       document: awardMilestones(document, { shown: false }, context),
       deletedGoal: getDeletedGoal(state, action, targets.goalId),
+      removedDraftGoal: getRemovedDraftGoal(state, action, targets),
     };
   } catch (error) {
     if (error instanceof RuleViolation) return state;
