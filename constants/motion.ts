@@ -10,3 +10,5 @@ export const EASE_TIMING = {
   duration: 400,
   easing: Easing.out(Easing.cubic),
 } satisfies WithTimingConfig;
+
+export const ENTRANCE_TIMING = { ...EASE_TIMING, duration: 260 } satisfies WithTimingConfig;

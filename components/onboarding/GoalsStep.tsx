@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { type GoalSuggestion, GoalSuggestions } from '@/components/goals/GoalSuggestions';
 import { useGoalEditor } from '@/components/goals/useGoalEditor';
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { ContinueButton } from '@/components/onboarding/ContinueButton';
 import type { StepProps } from '@/components/onboarding/stepProps';
 import { RoleCard } from '@/components/roles/RoleCard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useImportBackup } from '@/components/backup/useImportBackup';
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { PrivacyNote } from '@/components/onboarding/PrivacyNote';
 import type { StepProps } from '@/components/onboarding/stepProps';
 import { AccentTile } from '@/components/ui/AccentTile';
@@ -18,7 +18,7 @@ import { translate } from '@/i18n/translate';
 const METHOD_PARTS = [
   { key: 'purpose', icon: 'purpose', accent: 'blue' },
   { key: 'roles', icon: 'roles', accent: 'pink' },
-  { key: 'checkIn', icon: 'checkCircleOutline', accent: 'green' },
+  { key: 'completions', icon: 'checkCircleOutline', accent: 'green' },
 ] as const;
 
 export function IntroductionStep({ isReplay, onContinue }: StepProps): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { PrivacyNote } from '@/components/onboarding/PrivacyNote';
 import { ReminderPreview } from '@/components/onboarding/ReminderPreview';
 import type { StepProps } from '@/components/onboarding/stepProps';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { RoleSuggestionChips } from '@/components/onboarding/RoleSuggestionChips';
 import type { StepProps } from '@/components/onboarding/stepProps';
 import { RoleRow } from '@/components/roles/RoleRow';

@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { EarlyReviewNotice } from '@/components/review/EarlyReviewNotice';
 import { FooterError } from '@/components/review/FooterError';
 import { OutcomeRow } from '@/components/review/OutcomeRow';
@@ -14,7 +14,8 @@ import { DividedList } from '@/components/ui/DividedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { getSortedRoles, getWeekGoals, groupGoalsByRole } from '@/domain/lookups';
+import { listGoalsInRoleOrder } from '@/domain/goals';
+import { getWeekGoals } from '@/domain/lookups';
 import { getDraftOutcome, getReviewDraft } from '@/domain/reviews';
 import type { Week } from '@/domain/weeks';
 import { useDocument, useFormatters, useToday } from '@/hooks/useAppState';
@@ -37,11 +38,8 @@ export function LookBackStep({ week, onContinue }: LookBackStepProps): ReactElem
   const firstUnmarkedRef = useRef<View>(null);
 
   const draft = getReviewDraft(document, week.index);
-  const rows = groupGoalsByRole(
-    getSortedRoles(document),
-    getWeekGoals(document, week.index),
-  ).flatMap(({ role, roleGoals }) =>
-    roleGoals.map((goal) => ({ role, goal, outcome: getDraftOutcome(document, draft, goal) })),
+  const rows = listGoalsInRoleOrder(document, getWeekGoals(document, week.index)).map(
+    ({ role, goal }) => ({ role, goal, outcome: getDraftOutcome(document, draft, goal) }),
   );
   const unmarkedRows = rows.filter((row) => !row.outcome);
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { IntendedChangeCard } from '@/components/plan/IntendedChangeCard';
 import { ActionHeader } from '@/components/review/ActionHeader';
 import { EarlyReviewNotice } from '@/components/review/EarlyReviewNotice';
@@ -27,10 +27,10 @@ export function PlanStep({ week }: { week: Week }): ReactElement {
   const today = useToday();
   const { formatWeekRange } = useFormatters();
   const { copyAllGoalsToDraft } = useActions();
-  const { document, canSubmit, submitReview } = useReviewSubmission(week.index);
+  const { document, submitReview } = useReviewSubmission(week.index);
   const draft = getReviewDraft(document, week.index);
   const plan = getReviewPlan(document, draft, today);
-  const { openNewGoal, openGoal } = useReviewPlanEditor(week.index, plan);
+  const { openNewGoal, openGoal, removeGoal } = useReviewPlanEditor(week.index, plan);
 
   const roles = getActiveRoles(document);
   const rolesOverLimit = roles.filter((role) => countExcessGoals(plan, role.id) > 0);
@@ -41,7 +41,7 @@ export function PlanStep({ week }: { week: Week }): ReactElement {
       title={translate(isFutureWeek ? 'review.plan.nextWeekTitle' : 'review.plan.thisWeekTitle')}
       subtitle={formatWeekRange(plan.week, today)}
       footer={
-        <View className="gap-1" style={{ pointerEvents: canSubmit ? 'auto' : 'none' }}>
+        <>
           {rolesOverLimit.length > 0 && (
             <FooterError
               message={translate('review.plan.rolesOverLimit', {
@@ -55,7 +55,7 @@ export function PlanStep({ week }: { week: Week }): ReactElement {
             disabled={rolesOverLimit.length > 0}
             onPress={submitReview}
           />
-        </View>
+        </>
       }
     >
       <IntendedChangeCard text={draft.toChange.trim()} />
@@ -78,6 +78,7 @@ export function PlanStep({ week }: { week: Week }): ReactElement {
               weekIndex={week.index}
               isAtLimit={isRoleAtGoalLimit(plan.plannedGoals, role.id)}
               onEdit={openGoal}
+              onRemove={removeGoal}
             />
           ))}
           {entries.length === 0 && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { StatementCard } from '@/components/purpose/StatementCard';
 import { StatementSheet } from '@/components/purpose/StatementSheet';
 import { ActionHeader } from '@/components/review/ActionHeader';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 
-import { StepContent } from '@/components/layout/StepScreen';
+import { StepContent } from '@/components/layout/StepContent';
 import { IntendedChangeCard } from '@/components/plan/IntendedChangeCard';
 import { REFLECTION_FIELDS } from '@/components/plan/Reflections';
 import { FooterError } from '@/components/review/FooterError';
@@ -22,8 +22,10 @@ interface ReflectStepProps {
 
 export function ReflectStep({ weekIndex, control, onContinue }: ReflectStepProps): ReactElement {
   const intendedChange = useAppState((state) => getIntendedChange(state.document, weekIndex));
-  const { errors } = useFormState({ control });
-  const invalidName = REFLECTION_FIELDS.find((name) => errors[name]);
+  // The form mutates `errors` in place, so React Compiler must see its fields as the dependencies.
+  const { wentWell, toChange } = useFormState({ control }).errors;
+  const fieldErrors = { wentWell, toChange };
+  const invalidName = REFLECTION_FIELDS.find((name) => fieldErrors[name]);
 
   return (
     <StepContent

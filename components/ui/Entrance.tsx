@@ -2,10 +2,8 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { EASE_TIMING, FADE_TIMING } from '@/constants/motion';
+import { ENTRANCE_TIMING, FADE_TIMING } from '@/constants/motion';
 import { useIsMotionReduced } from '@/providers/MotionProvider';
-
-const ENTRANCE_TIMING = { ...EASE_TIMING, duration: 260 };
 
 interface EntranceProps extends PropsWithChildren {
   offsetX?: number;

@@ -74,6 +74,21 @@ describe('statement step', () => {
     expect((await readDocument()).statements).toMatchObject([{ text: 'Be kind.' }]);
   });
 
+  it.each([
+    ['valid', 'Be kind.', [{ text: 'Be kind.' }]],
+    ['blank', '  ', []],
+    ['overlong', 'a'.repeat(2001), []],
+  ])('saves only valid text on leaving the foreground: %s', async (_, text, expected) => {
+    const { services, readDocument } = await renderStep('statement');
+    await enterText(STATEMENT_LABEL, text);
+
+    act(() => services.system.setForeground(false));
+    await advanceTime();
+
+    expect((await readDocument()).statements).toMatchObject(expected);
+    expect(screen.getByLabelText(STATEMENT_LABEL).props.value).toBe(text);
+  });
+
   it('appends a starter sentence to the typed text', async () => {
     await renderStep('statement');
     await enterText(STATEMENT_LABEL, 'Be kind.');
