@@ -8,7 +8,7 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/providers/ServicesProvider';
 
-export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
+export { RootErrorScreen as ErrorBoundary } from '@/components/layout/RootErrorScreen';
 
 /** Puts the tabs under a screen that a link opened directly, so that screen can be dismissed. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -15,15 +15,19 @@ import { createOverlayStore, type OverlayState } from '@/store/overlayStore';
 const AppStoreContext = createContext<AppStore | null>(null);
 const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(null);
 
+export function OverlayStoreProvider({ children }: PropsWithChildren): ReactElement {
+  const [overlayStore] = useState(createOverlayStore);
+  return <OverlayStoreContext value={overlayStore}>{children}</OverlayStoreContext>;
+}
+
 export function StoreProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const [appStore] = useState(() => createAppStore(services));
-  const [overlayStore] = useState(createOverlayStore);
   useEffect(() => appStore.start(), [appStore]);
 
   return (
     <AppStoreContext value={appStore}>
-      <OverlayStoreContext value={overlayStore}>{children}</OverlayStoreContext>
+      <OverlayStoreProvider>{children}</OverlayStoreProvider>
     </AppStoreContext>
   );
 }

@@ -13,8 +13,15 @@ import { useActions } from '@/hooks/useAppState';
 import { useCloseOverlay } from '@/hooks/useOverlay';
 import { translate } from '@/i18n/translate';
 
-export function EraseDialog(): ReactElement {
-  const { eraseAllData } = useActions();
+export interface EraseOptions {
+  /** For an erase whose purpose is to get past an error: the data stays in a snapshot. */
+  shouldKeepSnapshot?: boolean;
+}
+
+export function EraseDialog({ shouldKeepSnapshot }: EraseOptions): ReactElement {
+  const { eraseAllData, eraseWithSnapshot } = useActions();
+  const eraseDocument = shouldKeepSnapshot ? eraseWithSnapshot : eraseAllData;
+  const textKey = shouldKeepSnapshot ? 'backup.erase.withSnapshot' : 'backup.erase';
   const closeOverlay = useCloseOverlay();
   // On a small phone the field and its button fit above the keyboard only without the explanation.
   const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -27,13 +34,13 @@ export function EraseDialog(): ReactElement {
 
   function eraseData(): Promise<void> {
     setPhase('erasing');
-    return eraseAllData().catch(() => setPhase('failed'));
+    return eraseDocument().catch(() => setPhase('failed'));
   }
 
   return (
     <Dialog
       title={translate('backup.erase.confirmTitle')}
-      message={isCompact ? undefined : translate('backup.erase.message')}
+      message={isCompact ? undefined : translate(`${textKey}.message`)}
       illustration={!isCompact && <DialogIcon icon="delete" accent="red" />}
       onDismiss={isErasing ? noop : closeOverlay}
     >
@@ -50,7 +57,7 @@ export function EraseDialog(): ReactElement {
             returnKeyType="done"
           />
         </Field>
-        {phase === 'failed' && <FailureNotice message={translate('backup.erase.failed')} />}
+        {phase === 'failed' && <FailureNotice message={translate(`${textKey}.failed`)} />}
       </View>
       <Button
         testID="dialog-confirm"

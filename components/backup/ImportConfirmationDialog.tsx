@@ -14,6 +14,7 @@ import type { ParsedBackup } from '@/domain/backup/parseBackup';
 import { useActions, useAppState } from '@/hooks/useAppState';
 import { useCloseOverlay } from '@/hooks/useOverlay';
 import { type TranslationKey, translate } from '@/i18n/translate';
+import { useServices } from '@/providers/ServicesProvider';
 import type { AppState } from '@/store/appState';
 import { hasUserData } from '@/store/backup/replaceDocument';
 
@@ -37,6 +38,9 @@ export function ImportConfirmationDialog({
   const closeOverlay = useCloseOverlay();
   const formatTimestamp = useTimestampFormatter();
   const consequenceKey = useAppState(getConsequenceKey);
+  // The backup directory is stored in the unreadable document, and no backup file contains it.
+  const isDeviceStateLost = useAppState((state) => state.status === 'recovery');
+  const { backupDirectoryAccess } = useServices();
   const [phase, setPhase] = useState<'confirming' | 'saving' | 'failed'>('confirming');
 
   async function importBackup(): Promise<void> {
@@ -69,6 +73,13 @@ export function ImportConfirmationDialog({
             icon="alert"
             tone="warning"
             message={translate('backup.import.omittedGoals', { count: backup.omittedGoalCount })}
+          />
+        )}
+        {isDeviceStateLost && backupDirectoryAccess && (
+          <Notice
+            icon="info"
+            tone="primary"
+            message={translate('backup.import.automaticBackupsOff')}
           />
         )}
         {phase === 'failed' ? (

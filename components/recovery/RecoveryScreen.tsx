@@ -3,10 +3,9 @@ import { View } from 'react-native';
 
 import { EraseRow } from '@/components/backup/EraseRow';
 import { SaveToDirectoryRow } from '@/components/backup/SaveToDirectoryRow';
-import { SnapshotSheet } from '@/components/backup/SnapshotSheet';
-import { useImportBackup } from '@/components/backup/useImportBackup';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { RestoreSection } from '@/components/recovery/RestoreSection';
 import { AccentTile } from '@/components/ui/AccentTile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +14,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useActions } from '@/hooks/useAppState';
-import { useOpenOverlay } from '@/hooks/useOverlay';
 import { translate } from '@/i18n/translate';
 import { useServices } from '@/providers/ServicesProvider';
 
@@ -23,8 +21,6 @@ import { useServices } from '@/providers/ServicesProvider';
 export function RecoveryScreen(): ReactElement {
   const { backupDirectoryAccess } = useServices();
   const { loadDocument, shareExport } = useActions();
-  const importBackup = useImportBackup();
-  const openOverlay = useOpenOverlay();
 
   return (
     <Screen>
@@ -40,23 +36,7 @@ export function RecoveryScreen(): ReactElement {
         </View>
         <Button label={translate('common.tryAgain')} onPress={loadDocument} />
 
-        <SectionHeader title={translate('backup.recovery.restoreSection')} />
-        <Card>
-          <DividedList>
-            <ListRow
-              title={translate('backup.recovery.snapshot')}
-              subtitle={translate('backup.recovery.snapshotDetail')}
-              leading={<AccentTile icon="history" accent="violet" />}
-              onPress={() => openOverlay(<SnapshotSheet />)}
-            />
-            <ListRow
-              title={translate('backup.recovery.import')}
-              subtitle={translate('backup.recovery.importDetail')}
-              leading={<AccentTile icon="import" accent="cyan" />}
-              onPress={importBackup}
-            />
-          </DividedList>
-        </Card>
+        <RestoreSection />
 
         <SectionHeader title={translate('backup.recovery.rescueSection')} />
         <Card>

@@ -49,6 +49,7 @@ export const backup = {
     },
     replacesData: 'This replaces everything in Weekstone. You can undo it from Snapshots.',
     replacesUnreadableData: 'This replaces the data that couldn’t be opened.',
+    automaticBackupsOff: 'Automatic backups will be off. You can turn them on in Settings.',
     replacesNothing: 'This replaces everything in Weekstone.',
     confirm: 'Replace all data',
     failed: 'Couldn’t save it, so nothing was changed. Check your free space and try again.',
@@ -59,7 +60,7 @@ export const backup = {
     message:
       'Weekstone keeps a copy from each of the last 7 days you used it, and from before an import. They stay on this phone, so they don’t replace a backup.',
     daily: '%{time} · Daily snapshot',
-    import: '%{time} · Before import or restore',
+    import: '%{time} · Before import, restore or erase',
     empty: 'There are no snapshots on this phone yet.',
     failed: 'Couldn’t read the snapshots. Close this and try again.',
   },
@@ -88,7 +89,14 @@ export const backup = {
     keyword: 'DELETE',
     field: 'Type DELETE to confirm',
     confirm: 'Erase everything',
-    failed: 'Couldn’t erase your data. Please try again.',
+    failed:
+      'Couldn’t erase your data. It’s still here, but its snapshots may be gone. Please try again.',
+    withSnapshot: {
+      message:
+        'Weekstone starts over, empty. It first saves a snapshot of your data on this phone.',
+      failed:
+        'Couldn’t erase your data, so nothing was changed. Check your free space and try again.',
+    },
   },
   recovery: {
     title: 'Your data couldn’t be opened',

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Weekstone',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -30,6 +29,7 @@ export const common = {
   renderError: {
     title: 'Something went wrong',
     message: 'This screen couldn’t be shown. Everything you saved is still on your phone.',
+    moreOptions: 'More options',
   },
   notFound: {
     title: 'Nothing here',

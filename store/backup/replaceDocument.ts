@@ -25,6 +25,13 @@ async function replaceDocument(
   }));
 }
 
+async function snapshotAndReplace(context: BackupContext, document: AppDocument): Promise<void> {
+  const fileName = await writeSnapshot(context, 'import');
+  await replaceDocument(context, document);
+  // Evicts last, so that a failed restore never deletes the snapshot that it was reading.
+  await evictSnapshots(context, 'import', fileName).catch(noop);
+}
+
 /** Takes a snapshot, then replaces all data in one write. On rejection the data is unchanged. */
 export function importDocument(context: BackupContext, imported: AppDocument): Promise<void> {
   const { state, writer } = context;
@@ -35,13 +42,15 @@ export function importDocument(context: BackupContext, imported: AppDocument): P
       { shown: true },
       writer.createContext(),
     );
-    if (!hasUserData(state.getState())) return replaceDocument(context, next);
-
-    const fileName = await writeSnapshot(context, 'import');
-    await replaceDocument(context, next);
-    // Evicts last, so that a failed restore never deletes the snapshot that it was reading.
-    await evictSnapshots(context, 'import', fileName).catch(noop);
+    if (hasUserData(state.getState())) await snapshotAndReplace(context, next);
+    else await replaceDocument(context, next);
   });
+}
+
+/** Takes a snapshot, then empties the document. On rejection the data is unchanged. */
+export function eraseWithSnapshot(context: BackupContext): Promise<void> {
+  const { writer, services } = context;
+  return writer.enqueue(() => snapshotAndReplace(context, createNewUserDocument(services)));
 }
 
 /** Deletes the cache files first, so that no copy outlives an erase that was interrupted. */

@@ -160,7 +160,7 @@ describe('erase', () => {
     const app = await renderSettings(document);
     app.services.keyValueStore.failNextWrite();
     await eraseData();
-    expect(screen.getByText(/^Couldn’t erase your data/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t erase your data.*snapshots may be gone/)).toBeOnTheScreen();
     expect(await app.readDocument()).toEqual(document);
   });
 });

@@ -59,6 +59,13 @@ it('opens Today after an import, whichever link launched the app', async () => {
   expect(screen.getByText('Walk')).toBeOnTheScreen();
 });
 
+it('says that automatic backups will be off, only where they exist', async () => {
+  const app = await renderRecovery();
+  await pickFile(app, buildBackupText(document), /^Import a backup/);
+  const expectedCount = app.services.backupDirectoryAccess ? 1 : 0;
+  expect(screen.queryAllByText(/^Automatic backups will be off/)).toHaveLength(expectedCount);
+});
+
 it('shares the unreadable data', async () => {
   const { services } = await renderRecovery();
   await pressButton(/^Save unreadable data/);

@@ -95,6 +95,13 @@ export const SETTINGS_STATES = {
   },
 };
 
+async function openErrorScreen(page) {
+  // React logs every error that a boundary catches.
+  await page.addInitScript(() => Object.assign(console, { error: () => {} }));
+  await damageStoredText(page, (text) => text.replace(/"title":"[^"]*"/, '"title":{}'));
+  await page.getByText('Something went wrong').waitFor();
+}
+
 export const FAILURE_STATES = {
   recovery: {
     scenario: 'first-day',
@@ -105,13 +112,13 @@ export const FAILURE_STATES = {
     },
   },
   'unknown-route': { scenario: 'first-day', path: '/unknown' },
-  'render-error': {
+  'render-error': { scenario: 'first-day', prepare: openErrorScreen },
+  'render-error-options': {
     scenario: 'first-day',
+    isCrowded: true,
     prepare: async (page) => {
-      // React logs every error that a boundary catches.
-      await page.addInitScript(() => Object.assign(console, { error: () => {} }));
-      await damageStoredText(page, (text) => text.replace(/"title":"[^"]*"/, '"title":{}'));
-      await page.getByText('Something went wrong').waitFor();
+      await openErrorScreen(page);
+      await clickButton(page, 'More options');
     },
   },
 };
