@@ -1,4 +1,4 @@
-import { TYPE_SCALE } from '@/constants/typography';
+import { DOUBLED_TEXT_CSS } from '@/test/e2e/support/doubledText';
 import { test } from '@/test/e2e/support/fixtures';
 import { openState, SCREEN_STATES, waitForAnimations } from '@/test/e2e/support/screenStates';
 
@@ -6,14 +6,6 @@ const OUTPUT_DIRECTORY = 'dist/screenshots';
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1180 };
 const MAX_PAGE_COUNT = 4;
-
-/** A browser has no font scale, so this applies a scale of 2 with each variant's own cap. */
-const DOUBLED_TEXT_CSS = Object.entries(TYPE_SCALE)
-  .map(([variant, { size, lineHeight, maxScale }]) => {
-    const scale = Math.min(2, maxScale);
-    return `.text-${variant} { font-size: ${size * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
-  })
-  .join('\n');
 
 /** Scrolls the topmost scrolling region down by one page, and returns whether it moved. */
 function scrollOnePage() {
