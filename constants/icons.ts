@@ -60,7 +60,6 @@ export const ICONS = {
   info: 'information-outline',
   journal: 'notebook-outline',
   lock: 'lock-outline',
-  minus: 'minus',
   notification: 'bell-outline',
   notificationOff: 'bell-off-outline',
   plan: 'calendar-week-outline',

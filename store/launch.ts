@@ -1,7 +1,7 @@
 import type { AppDocument } from '@/domain/schemas';
 import { translate } from '@/i18n/translate';
 import type { Services } from '@/services/services';
-import type { AppState, AppStateStore } from '@/store/appState';
+import { type AppState, type AppStateStore, showErrorToast } from '@/store/appState';
 import type { Writer } from '@/store/writer';
 
 /** Resolves the stored document, or the placeholder for a new user. Rejects when data is lost. */
@@ -29,8 +29,7 @@ export function loadDocument(
     if (document) {
       state.setState({ status: 'ready', document, toast: null });
     } else if (state.getState().status === 'recovery') {
-      const message = translate('backup.recovery.retryFailed');
-      state.setState({ toast: { message, isError: true } });
+      showErrorToast(state, translate('backup.recovery.retryFailed'));
     } else {
       state.setState({ status: 'recovery' });
     }

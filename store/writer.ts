@@ -8,7 +8,7 @@ import { RuleViolation } from '@/domain/ruleViolation';
 import type { AppDocument } from '@/domain/schemas';
 import { translate } from '@/i18n/translate';
 import type { Services } from '@/services/services';
-import type { AppStateStore } from '@/store/appState';
+import { type AppStateStore, showErrorToast } from '@/store/appState';
 
 /** On failure the user has already seen a toast. On a no-op, `previous` and `next` are equal. */
 export type WriteResult = { ok: true; previous: AppDocument; next: AppDocument } | { ok: false };
@@ -42,12 +42,12 @@ export function createWriter(state: AppStateStore, services: Services): Writer {
     return { today: toLocalDate(now), now: now.toISOString(), createId: services.createId };
   }
 
-  function showErrorToast(error: unknown): void {
+  function reportError(error: unknown): void {
     const message =
       error instanceof RuleViolation
         ? translate(`rules.${error.code}`, error.values)
         : translate('common.writeFailed');
-    state.setState({ toast: { message, isError: true } });
+    showErrorToast(state, message);
   }
 
   async function runCommand<Input>(
@@ -75,7 +75,7 @@ export function createWriter(state: AppStateStore, services: Services): Writer {
   return {
     enqueue,
     createContext,
-    createAction: (command) => (input) => enqueue(() => runCommand(command, input, showErrorToast)),
+    createAction: (command) => (input) => enqueue(() => runCommand(command, input, reportError)),
     createBackgroundAction: (command) => (input) => enqueue(() => runCommand(command, input, noop)),
   };
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import {
-  AutomaticBackupSheet,
-  useAutomaticBackupSummary,
-} from '@/components/backup/AutomaticBackupSheet';
+import { AutomaticBackupSheet } from '@/components/backup/AutomaticBackupSheet';
+import { useAutomaticBackupSummary } from '@/components/backup/useAutomaticBackupSummary';
 import { AccentTile } from '@/components/ui/AccentTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppState } from '@/hooks/useAppState';

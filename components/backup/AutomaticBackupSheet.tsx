@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FailureNotice } from '@/components/backup/FailureNotice';
+import { useAutomaticBackupSummary } from '@/components/backup/useAutomaticBackupSummary';
 import { useTimestampFormatter } from '@/components/backup/useTimestampFormatter';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/useSheet';
@@ -13,19 +14,6 @@ import { Text } from '@/components/ui/Text';
 import { RETAINED_AUTOMATIC_BACKUP_COUNT } from '@/domain/backup/backupSchedule';
 import { useActions, useAppState } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
-
-/** Returns "Off", the time of the last success, or "No backup yet". */
-export function useAutomaticBackupSummary(): string {
-  const { backupDirectory, automaticBackupSucceededAt } = useAppState(
-    (state) => state.document.deviceState,
-  );
-  const formatTimestamp = useTimestampFormatter();
-  if (!backupDirectory) return translate('backup.automatic.off');
-  if (!automaticBackupSucceededAt) return translate('backup.automatic.noBackup');
-  return translate('backup.automatic.succeededAt', {
-    dateTime: formatTimestamp(automaticBackupSucceededAt),
-  });
-}
 
 export function AutomaticBackupSheet(): ReactElement {
   const controller = useSheet();

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { openWeekPlan } from '@/components/layout/navigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { findReview } from '@/domain/lookups';
-import { getWeekAt, type Week } from '@/domain/weeks';
+import { getPlanningWeek } from '@/domain/reviewSchedule';
+import type { Week } from '@/domain/weeks';
 import { useAppState } from '@/hooks/useAppState';
 import { useRepeatLastWeek } from '@/hooks/useRepeatLastWeek';
 import { translate } from '@/i18n/translate';
 
 export function TodayEmptyState({ week }: { week: Week }): ReactElement {
   const { goalCount, repeatLastWeek } = useRepeatLastWeek(week.index);
-  const profile = useAppState((state) => state.document.profile);
-  const isReviewed = useAppState((state) => findReview(state.document, week.index) !== undefined);
+  const planningWeek = useAppState(({ document, today }) =>
+    getPlanningWeek(document, week.index - 1, today),
+  );
   // A reviewed week cannot be planned, so the action leads to the next one.
-  const textKey = isReviewed ? 'today.closed' : 'today.empty';
-  const planningWeek = isReviewed ? getWeekAt(profile, week.index + 1) : week;
+  const textKey = planningWeek.index === week.index ? 'today.empty' : 'today.closed';
 
   return (
     <EmptyState title={translate(`${textKey}.title`)} message={translate(`${textKey}.message`)}>

@@ -10,7 +10,7 @@ import { translate } from '@/i18n/translate';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   InputProps,
-  'aria-label' | 'value' | 'maxLength'
+  'aria-label' | 'value' | 'onChangeText' | 'maxLength'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -31,7 +31,6 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   maxLength,
-  onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -60,10 +59,7 @@ export function TextField<Values extends FieldValues, Output>({
         value={text}
         isInvalid={fieldState.invalid}
         onBlur={field.onBlur}
-        onChangeText={(nextText) => {
-          field.onChange(nextText);
-          onChangeText?.(nextText);
-        }}
+        onChangeText={field.onChange}
         {...inputProps}
       />
     </Field>

@@ -11,11 +11,13 @@ import {
 import type { CommandContext } from '@/domain/command';
 import type { AppDocument, DeviceState } from '@/domain/schemas';
 import { updateDeviceState } from '@/domain/settings';
+import { translate } from '@/i18n/translate';
 import type {
   BackupDirectory,
   BackupDirectoryAccess,
 } from '@/services/files/backupDirectoryAccess';
-import { type BackupContext, showErrorToast } from '@/store/backup/backupContext';
+import { showErrorToast } from '@/store/appState';
+import type { BackupContext } from '@/store/backup/backupContext';
 
 /** Deletes the oldest of the app's own files. Returns the names that remain, failures included. */
 async function deleteOldBackups(
@@ -98,7 +100,7 @@ function setBackupDirectory(
 export async function chooseBackupDirectory(context: BackupContext): Promise<void> {
   const directory = await context.services.backupDirectoryAccess
     ?.pickDirectory()
-    .catch(() => showErrorToast(context, 'backup.automatic.pickFailed'));
+    .catch(() => showErrorToast(context.state, translate('backup.automatic.pickFailed')));
   if (!directory) return;
   const { ok } = await context.writer.createAction(setBackupDirectory)(directory);
   if (ok) await runAutomaticBackup(context, 'always');

@@ -1,4 +1,3 @@
-import { type TranslationKey, translate } from '@/i18n/translate';
 import type { Services } from '@/services/services';
 import type { AppStateStore } from '@/store/appState';
 import type { Writer } from '@/store/writer';
@@ -8,8 +7,4 @@ export interface BackupContext {
   state: AppStateStore;
   writer: Writer;
   services: Services;
-}
-
-export function showErrorToast({ state }: BackupContext, key: TranslationKey): void {
-  state.setState({ toast: { message: translate(key), isError: true } });
 }

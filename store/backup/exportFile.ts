@@ -1,6 +1,7 @@
 import { getBackupFileName, serializeBackup } from '@/domain/backup/backupFile';
 import { translate } from '@/i18n/translate';
-import { type BackupContext, showErrorToast } from '@/store/backup/backupContext';
+import { showErrorToast } from '@/store/appState';
+import type { BackupContext } from '@/store/backup/backupContext';
 
 interface ExportFile {
   fileName: string;
@@ -21,7 +22,7 @@ function createExportFile(context: BackupContext): Promise<ExportFile | null> {
     }
     const text = await services.storage.readRawText();
     if (text !== null) return { fileName: `weekstone-unreadable-${today}.json`, text };
-    showErrorToast(context, 'backup.export.nothingReadable');
+    showErrorToast(state, translate('backup.export.nothingReadable'));
     return null;
   });
 }
@@ -32,7 +33,7 @@ export async function shareExport(context: BackupContext): Promise<void> {
     const file = await createExportFile(context);
     if (file) await context.services.backupFiles.shareFile(file.fileName, file.text);
   } catch {
-    showErrorToast(context, 'backup.export.shareFailed');
+    showErrorToast(context.state, translate('backup.export.shareFailed'));
   }
 }
 
@@ -47,6 +48,6 @@ export async function saveExportToDirectory(context: BackupContext): Promise<voi
     await access.createFile(directory.uri, file.fileName, file.text);
     context.state.setState({ toast: { message: translate('backup.export.saved') } });
   } catch {
-    showErrorToast(context, 'backup.export.saveFailed');
+    showErrorToast(context.state, translate('backup.export.saveFailed'));
   }
 }

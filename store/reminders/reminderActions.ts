@@ -4,7 +4,7 @@ import { isAnyReminderOn, type ReminderKind } from '@/domain/reminder';
 import { updateReminderSettings } from '@/domain/settings';
 import { translate } from '@/i18n/translate';
 import type { Services } from '@/services/services';
-import type { AppStateStore } from '@/store/appState';
+import { type AppStateStore, showErrorToast } from '@/store/appState';
 import { refreshPermission } from '@/store/reminders/permission';
 import type { Action, Writer } from '@/store/writer';
 
@@ -38,9 +38,8 @@ export function createReminderActions(
       if (isAnyReminderOn(state.getState().document.reminders)) await requestPermission();
     },
     openNotificationSettings: () =>
-      scheduler.openSystemSettings().catch(() => {
-        const message = translate('reminders.permission.openSettingsFailed');
-        state.setState({ toast: { message, isError: true } });
-      }),
+      scheduler
+        .openSystemSettings()
+        .catch(() => showErrorToast(state, translate('reminders.permission.openSettingsFailed'))),
   };
 }
