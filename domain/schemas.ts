@@ -174,5 +174,4 @@ export type Review = z.output<typeof reviewSchema>;
 export type ReviewDraft = z.output<typeof reviewDraftSchema>;
 export type ReviewOutcome = z.output<typeof reviewOutcomeSchema>;
 export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
-export type Milestone = z.output<typeof milestoneSchema>;
 export type DeviceState = z.output<typeof deviceStateSchema>;

@@ -6,7 +6,7 @@ import { useActions, useToday } from '@/hooks/useAppState';
 import { translate } from '@/i18n/translate';
 import { useServices } from '@/providers/ServicesProvider';
 
-export interface Burst {
+interface Burst {
   /** Increases with each check-off, to restart the animation. */
   sequence: number;
   isLarge: boolean;

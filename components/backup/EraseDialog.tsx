@@ -13,15 +13,8 @@ import { useActions } from '@/hooks/useAppState';
 import { useCloseOverlay } from '@/hooks/useOverlay';
 import { translate } from '@/i18n/translate';
 
-export interface EraseOptions {
-  /** For an erase whose purpose is to get past an error: the data stays in a snapshot. */
-  shouldKeepSnapshot?: boolean;
-}
-
-export function EraseDialog({ shouldKeepSnapshot }: EraseOptions): ReactElement {
-  const { eraseAllData, eraseWithSnapshot } = useActions();
-  const eraseDocument = shouldKeepSnapshot ? eraseWithSnapshot : eraseAllData;
-  const textKey = shouldKeepSnapshot ? 'backup.erase.withSnapshot' : 'backup.erase';
+export function EraseDialog(): ReactElement {
+  const { eraseAllData } = useActions();
   const closeOverlay = useCloseOverlay();
   // On a small phone the field and its button fit above the keyboard only without the explanation.
   const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -34,13 +27,13 @@ export function EraseDialog({ shouldKeepSnapshot }: EraseOptions): ReactElement 
 
   function eraseData(): Promise<void> {
     setPhase('erasing');
-    return eraseDocument().catch(() => setPhase('failed'));
+    return eraseAllData().catch(() => setPhase('failed'));
   }
 
   return (
     <Dialog
       title={translate('backup.erase.confirmTitle')}
-      message={isCompact ? undefined : translate(`${textKey}.message`)}
+      message={isCompact ? undefined : translate('backup.erase.message')}
       illustration={!isCompact && <DialogIcon icon="delete" accent="red" />}
       onDismiss={isErasing ? noop : closeOverlay}
     >
@@ -57,7 +50,7 @@ export function EraseDialog({ shouldKeepSnapshot }: EraseOptions): ReactElement 
             returnKeyType="done"
           />
         </Field>
-        {phase === 'failed' && <FailureNotice message={translate(`${textKey}.failed`)} />}
+        {phase === 'failed' && <FailureNotice message={translate('backup.erase.failed')} />}
       </View>
       <Button
         testID="dialog-confirm"

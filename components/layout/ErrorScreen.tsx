@@ -46,7 +46,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
           <>
             <RestoreSection />
             <Card>
-              <EraseRow shouldKeepSnapshot />
+              <EraseRow />
             </Card>
           </>
         )}

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import { ENTRANCE_TIMING } from '@/constants/motion';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 
 const FIELD_CLEARANCE = 24;
 
@@ -35,6 +36,7 @@ export function StepContent({
   children,
 }: StepContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const headingRef = useScreenReaderFocus();
   const [footerHeight, setFooterHeight] = useState(0);
   // The footer ignores taps while the step slides in, so that a double tap cannot skip the step.
   const [isEntering, setIsEntering] = useState(true);
@@ -55,7 +57,7 @@ export function StepContent({
       >
         {title !== undefined && (
           <View className="mb-1 gap-1.5 px-1">
-            <Text role="heading" variant="display">
+            <Text ref={headingRef} role="heading" variant="display">
               {title}
             </Text>
             {subtitle !== undefined && <Text color="muted">{subtitle}</Text>}

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { type Tone, TONES } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeProvider';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

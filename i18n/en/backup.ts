@@ -60,7 +60,7 @@ export const backup = {
     message:
       'Weekstone keeps a copy from each of the last 7 days you used it, and from before an import. They stay on this phone, so they don’t replace a backup.',
     daily: '%{time} · Daily snapshot',
-    import: '%{time} · Before import, restore or erase',
+    import: '%{time} · Before import or restore',
     empty: 'There are no snapshots on this phone yet.',
     failed: 'Couldn’t read the snapshots. Close this and try again.',
   },
@@ -91,12 +91,6 @@ export const backup = {
     confirm: 'Erase everything',
     failed:
       'Couldn’t erase your data. It’s still here, but its snapshots may be gone. Please try again.',
-    withSnapshot: {
-      message:
-        'Weekstone starts over, empty. It first saves a snapshot of your data on this phone.',
-      failed:
-        'Couldn’t erase your data, so nothing was changed. Check your free space and try again.',
-    },
   },
   recovery: {
     title: 'Your data couldn’t be opened',

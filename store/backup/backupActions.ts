@@ -7,15 +7,14 @@ import type { BackupContext } from '@/store/backup/backupContext';
 import { saveExportToDirectory, shareExport } from '@/store/backup/exportFile';
 import { claimExportOffer } from '@/store/backup/exportOffer';
 import { readBackup } from '@/store/backup/readBackup';
-import { eraseAllData, eraseWithSnapshot, importDocument } from '@/store/backup/replaceDocument';
+import { eraseAllData, importDocument } from '@/store/backup/replaceDocument';
 import { listSnapshots } from '@/store/backup/snapshots';
 
-/** The first five can reject, and their dialogs show the failure. The others show a toast. */
+/** The first four can reject, and their dialogs show the failure. The others show a toast. */
 export interface BackupActions {
   readBackup: (file: ReadableFile, onProgress: (fraction: number) => void) => Promise<ParsedBackup>;
   importDocument: (document: AppDocument) => Promise<void>;
   eraseAllData: () => Promise<void>;
-  eraseWithSnapshot: () => Promise<void>;
   listSnapshots: () => Promise<Snapshot[]>;
   shareExport: () => Promise<void>;
   saveExportToDirectory: () => Promise<void>;
@@ -29,7 +28,6 @@ export function createBackupActions(context: BackupContext): BackupActions {
     readBackup,
     importDocument: (document) => importDocument(context, document),
     eraseAllData: () => eraseAllData(context),
-    eraseWithSnapshot: () => eraseWithSnapshot(context),
     listSnapshots: () => listSnapshots(context),
     shareExport: () => shareExport(context),
     saveExportToDirectory: () => saveExportToDirectory(context),

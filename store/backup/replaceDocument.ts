@@ -47,12 +47,6 @@ export function importDocument(context: BackupContext, imported: AppDocument): P
   });
 }
 
-/** Takes a snapshot, then empties the document. On rejection the data is unchanged. */
-export function eraseWithSnapshot(context: BackupContext): Promise<void> {
-  const { writer, services } = context;
-  return writer.enqueue(() => snapshotAndReplace(context, createNewUserDocument(services)));
-}
-
 /** Deletes the cache files first, so that no copy outlives an erase that was interrupted. */
 export function eraseAllData(context: BackupContext): Promise<void> {
   const { writer, services } = context;

@@ -63,6 +63,15 @@ it.each([
   expect(screen.getByLabelText(TITLE_LABEL).props.value).toBe(title);
 });
 
+it('clears a field’s error once the text is valid', async () => {
+  await openNewGoal();
+  await pressButton('Add goal');
+
+  await enterText(TITLE_LABEL, 'Read');
+
+  expect(screen.queryByText('Write a few words first.')).toBeNull();
+});
+
 it('keeps the sheet and its text after a failed write', async () => {
   const { services } = await openNewGoal();
   await enterText(TITLE_LABEL, 'Read');
