@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { memoize } from 'es-toolkit/function/memoize';
 
 /** A calendar date as `YYYY-MM-DD`, with no time zone. String order is chronological order. */
@@ -34,7 +33,10 @@ export function getTimestampDate(timestamp: Timestamp): LocalDate {
 
 /** Returns `date` at `time` in the device's zone. The default, noon, exists on every DST day. */
 export function toInstant(date: LocalDate, time: LocalTime = '12:00'): Date {
-  return parseISO(`${date}T${time}`);
+  // Several times faster than parseISO, and the reminder plan calls this for every date.
+  const [year = 0, month = 1, day] = date.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(year, month - 1, day, hours, minutes);
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {

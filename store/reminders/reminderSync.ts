@@ -53,8 +53,10 @@ export function startReminderSync(
 
   async function refreshPermissionAndSync(): Promise<void> {
     if (state.getState().status !== 'ready') return;
+    const { notificationPermission } = state.getState();
     await refreshPermission(state, scheduler);
-    await requestSync();
+    // A changed permission has already requested a sync.
+    if (notificationPermission === state.getState().notificationPermission) await requestSync();
   }
 
   function handleStateChange(current: AppState, previous: AppState): void {
