@@ -20,8 +20,6 @@ module.exports = defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      // The time input follows the browser's own language, not the page's locale.
-      env: { ...process.env, LANGUAGE: 'en_GB' },
     },
   },
   projects: [

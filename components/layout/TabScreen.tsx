@@ -21,7 +21,7 @@ export function TabScreen({ title, overline, accessory, children }: TabScreenPro
   return (
     <Screen>
       <ScrollView ref={scrollRef} contentContainerClassName="grow gap-3 px-4 pb-6 pt-3">
-        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pl-1">
+        <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 pl-1">
           <View className="shrink">
             {overline !== undefined && (
               <Text variant="caption" color="muted">

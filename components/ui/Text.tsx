@@ -31,7 +31,9 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={token.maxScale}
       className={clsx(
-        `text-${variant} min-w-0`,
+        `text-${variant}`,
+        // A long word may break to fit its row, but a figure stays whole.
+        !isNumeric && 'min-w-0',
         variant === 'display' && 'tracking-[-0.6px]',
         className,
       )}
